@@ -1,0 +1,22 @@
+import * as z from 'zod'
+import { LANGUAGES } from './language'
+import { idSchema, timestampSchema } from './primitives'
+import { shareSchema } from './share'
+
+export const studentSchema = z.object({
+  id: idSchema,
+  classId: idSchema,
+  firstName: z.string(),
+  lastName: z.string(),
+  /** Visible to the teacher only: never exported or published. */
+  privateNote: z.string(),
+  /** The id in the school's system, from a roster import. */
+  externalId: z.string().optional(),
+  /** The family's language. Overrides `Settings.exportLanguage`. */
+  language: z.enum(LANGUAGES).optional(),
+  share: shareSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+})
+
+export type Student = z.infer<typeof studentSchema>

@@ -1,0 +1,47 @@
+import type { Share } from '../../domain/share'
+import { getById } from '../../logic/records'
+import { createShare } from '../../logic/sharing/createShare'
+import { listOnlineRecords, type RecordSelection } from '../../logic/sharing/onlineRecords'
+import { commitSharePatch, runExclusively, type SharingContext } from './context'
+import { deleteRecord, deleteRecords } from './recordWrites'
+import { openSession } from './session'
+
+/** Needs no network or sign-in unless the profile may be online. */
+function unpublishProfile(
+  context: SharingContext,
+  studentId: string,
+  patch: Partial<Share>,
+): Promise<void> {
+  return runExclusively(context, async () => {
+    const { share } = getById(context.store.getNotebook().students, studentId)
+    if (share.mayBeOnline) await deleteRecord(await openSession(context), share, patch)
+    else await commitSharePatch(context, share.token, patch)
+  })
+}
+
+/** Keeps the QR code, and excludes the student from bulk publishing. Note links are unaffected. */
+export function revokeProfile(context: SharingContext, studentId: string): Promise<void> {
+  return unpublishProfile(context, studentId, { isRevoked: true })
+}
+
+/** Deletes the old record, then replaces the QR code. A revoked student stays revoked. */
+export function resetProfileCode(context: SharingContext, studentId: string): Promise<void> {
+  const { secret, token, key } = createShare(context.runtime)
+  return unpublishProfile(context, studentId, { secret, token, key })
+}
+
+/**
+ * Call this before deleting students or notes, even if none is listed as online: it also waits for
+ * uploads in progress. Needs no network or sign-in unless a selected record may be online.
+ */
+export function revokeRecords(context: SharingContext, selection: RecordSelection): Promise<void> {
+  return runExclusively(context, async () => {
+    const records = listOnlineRecords(context.store.getNotebook(), selection)
+    if (records.length === 0) return
+    await deleteRecords(await openSession(context), records, { isRevoked: true })
+  })
+}
+
+export function revokeNoteLink(context: SharingContext, noteId: string): Promise<void> {
+  return revokeRecords(context, { noteIds: [noteId] })
+}

@@ -1,12 +1,38 @@
-import { mapSections, type SectionKey } from '../../domain/sections'
-import { splitSentences } from './splitSentences'
+import { type FeedbackSectionKey, mapSections, type SectionKey } from '../../domain/sections'
+import { formatSentence } from './formatSentence'
+import { parseLine } from './parseLine'
+import { routeBlock } from './routeBlock'
+import { splitLines } from './splitSentences'
 
+/**
+ * Sorts the sentences of `transcript` into sections. `closing` holds only a dictated closing.
+ * A line is routed without reading later lines, so appending a line never changes earlier results.
+ */
 export function routeTranscript(transcript: string): Record<SectionKey, string[]> {
-  const sentences = splitSentences(transcript)
-  return mapSections((key) => sentences.filter((sentence) => classifySentence(sentence) === key))
-}
+  const routed = mapSections<string[]>(() => [])
+  let previousSection: FeedbackSectionKey = 'strengths'
+  /** A heading at the end of a line covers the following lines, up to the next heading. */
+  let openHeading: SectionKey | undefined
 
-function classifySentence(sentence: string): SectionKey {
-  if (/\b(try|next time)\b/i.test(sentence)) return 'nextSteps'
-  return /\b(needs|missing|struggles?)\b/i.test(sentence) ? 'growthAreas' : 'strengths'
+  for (const line of splitLines(transcript)) {
+    const blocks = parseLine(line)
+    const headedSections = new Set(blocks.flatMap(({ heading }) => heading ?? []))
+    for (const block of blocks) {
+      if (block.heading) openHeading = block.clauses.length === 0 ? block.heading : undefined
+      const heading = block.heading ?? openHeading
+      const isHeadingStart =
+        block.heading !== undefined || (heading !== undefined && routed[heading].length === 0)
+      const sentences = routeBlock(block.clauses, {
+        heading,
+        isHeadingStart,
+        headedSections,
+        previousSection,
+      })
+      for (const { section, clauses } of sentences) {
+        routed[section].push(formatSentence(clauses))
+        if (section !== 'closing') previousSection = section
+      }
+    }
+  }
+  return mapSections((key) => routed[key].filter((sentence) => sentence !== ''))
 }

@@ -1,0 +1,85 @@
+import {
+  CONTRAST_WORDS,
+  DEPENDENT_OPENERS,
+  PREPOSITIONS,
+} from '../../data/structuring/functionWords'
+import {
+  skipIntroductions,
+  startsAdvice,
+  startsFragment,
+  startsInstruction,
+  startsStatement,
+  startsSuggestion,
+} from './clauseStarts'
+import { canEndClause, startsRunOnClause } from './startsRunOnClause'
+import type { TaggedToken } from './tagCues'
+import { isWordIn } from './tokenize'
+import { isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
+
+type Tokens = readonly TaggedToken[]
+
+/** The number of tokens after a comma in which a judgement makes them a clause. */
+const FRAGMENT_WINDOW_LENGTH = 5
+
+/** How a clause is attached to the one before it. */
+export type Link = 'independent' | 'contrast' | 'coordination' | 'continuation'
+
+/** What is known of the clause that a boundary would end. */
+export interface OpenClause {
+  /** It has a finite verb, an imperative or a judgement, so it can stand alone. */
+  isComplete: boolean
+  /** It has an infinitive or an imperative, which a later base verb can be coordinated with. */
+  hasBaseVerb: boolean
+  isAdvice: boolean
+}
+
+/** The link to a clause that starts at `index`, or `undefined` if `clause` continues there. */
+export function findBoundary(tokens: Tokens, index: number, clause: OpenClause): Link | undefined {
+  const token = tokens[index]
+  if (!token || token.isCueContinuation || !clause.isComplete) return undefined
+  if (isWordIn(token, CONTRAST_WORDS)) {
+    return startsContrast(tokens, index, clause) ? 'contrast' : undefined
+  }
+  if (token.word === 'so') return startsAdvice(tokens, index) ? 'coordination' : undefined
+  if (token.word === 'and' || tokens[index - 1]?.hasPause) {
+    return startsCoordinatedClause(tokens, index, clause) ? 'coordination' : undefined
+  }
+  if (startsRunOnClause(tokens, index)) return 'independent'
+
+  const followsNoun = canEndClause(tokens, index - 1) && !isFiniteVerb(tokens, index - 1)
+  const isObject = clause.isAdvice || (clause.hasBaseVerb && isVerb(tokens[index - 1]))
+  return followsNoun && !isObject && startsFragment(tokens, index) ? 'coordination' : undefined
+}
+
+function startsContrast(tokens: Tokens, index: number, clause: OpenClause): boolean {
+  const word = tokens[index]?.word
+  if (index === tokens.length - 1) return false
+  // Without a pause before them, these two usually end a clause: "not there yet", "good though".
+  if (word === 'yet' || word === 'though') {
+    return tokens[index - 1]?.hasPause === true && !tokens[index]?.hasPause
+  }
+  return !clause.isAdvice || startsStatement(tokens, skipIntroductions(tokens, index))
+}
+
+function startsCoordinatedClause(tokens: Tokens, start: number, clause: OpenClause): boolean {
+  const index = skipIntroductions(tokens, start)
+  const followsPause = tokens[start - 1]?.hasPause === true
+  const hasIntroduction = index > start + (tokens[start]?.word === 'and' ? 1 : 0)
+  if (startsInstruction(tokens, index)) {
+    const isMarked = hasIntroduction || (followsPause && startsSuggestion(tokens, index))
+    return isMarked || !clause.hasBaseVerb
+  }
+  if (startsStatement(tokens, index) || startsAdvice(tokens, start)) return true
+  if (clause.isAdvice) return false
+  if (isFiniteVerb(tokens, skipAdverbs(tokens, index - 1, 1))) return true
+  return followsPause && !isWordIn(tokens[index], PREPOSITIONS) && hasJudgementAhead(tokens, index)
+}
+
+function hasJudgementAhead(tokens: Tokens, index: number): boolean {
+  if (isWordIn(tokens[index], DEPENDENT_OPENERS)) return false
+  return tokens.slice(index, index + FRAGMENT_WINDOW_LENGTH).some(isJudgement)
+}
+
+export function isJudgement({ cue }: TaggedToken): boolean {
+  return cue === 'praise' || cue === 'criticism' || cue === 'need' || cue === 'negator'
+}

@@ -1,0 +1,85 @@
+import { zip } from 'es-toolkit'
+import {
+  FEEDBACK_SECTION_KEYS,
+  type FeedbackSectionKey,
+  type SectionKey,
+} from '../../domain/sections'
+import { assignSections } from './assignSections'
+import { isStatement, scoreClause, type Scores } from './scoreClause'
+import type { Clause } from './splitClauses'
+
+/** Above every mild cue and below every strong one. */
+const HEADING_BONUS = 2.4
+/** A run-on clause with a lower score may be a relative clause: "the words you chose". */
+const MIN_RUN_ON_SENTENCE_SCORE = 1
+
+export interface BlockContext {
+  heading: SectionKey | undefined
+  /** Whether the first clause is the first text after `heading`. */
+  isHeadingStart: boolean
+  /** The sections that have a heading of their own on this line. */
+  headedSections: ReadonlySet<SectionKey>
+  previousSection: FeedbackSectionKey
+}
+
+export interface RoutedSentence {
+  section: SectionKey
+  clauses: Clause[]
+}
+
+/** Assigns a section to each clause and joins neighbours that share a sentence and a section. */
+export function routeBlock(clauses: readonly Clause[], context: BlockContext): RoutedSentence[] {
+  const sections = selectSections(clauses, context)
+  const sentences: RoutedSentence[] = []
+  for (const [clause, section] of zip(clauses, sections)) {
+    const sentence = sentences[sentences.length - 1]
+    if (sentence?.section === section && !startsSentence(clause)) sentence.clauses.push(clause)
+    else sentences.push({ section, clauses: [clause] })
+  }
+  return sentences
+}
+
+function selectSections(clauses: readonly Clause[], context: BlockContext): SectionKey[] {
+  const { heading, isHeadingStart, headedSections, previousSection } = context
+  if (heading === 'closing') return clauses.map(() => heading)
+  if (!heading) {
+    const scored = clauses.map(({ link, tokens }) => ({ link, scores: scoreClause(tokens) }))
+    return assignSections(scored, previousSection)
+  }
+
+  const fixedCount = isHeadingStart ? countFirstSentenceClauses(clauses) : 0
+  const scored = clauses.slice(fixedCount).map((clause) => ({
+    link: clause.link,
+    scores: scoreUnderHeading(clause, heading, headedSections),
+  }))
+  return [...clauses.slice(0, fixedCount).map(() => heading), ...assignSections(scored, heading)]
+}
+
+/**
+ * After the first sentence under `heading`, a clause can leave only on a strong cue, and only for a
+ * section without a heading of its own. Praise must be a statement: "strong verbs" is a list item.
+ */
+function scoreUnderHeading(
+  { tokens }: Clause,
+  heading: FeedbackSectionKey,
+  headedSections: ReadonlySet<SectionKey>,
+): Scores {
+  const scores = scoreClause(tokens)
+  if (!isStatement(tokens)) scores.strengths = 0
+  for (const section of FEEDBACK_SECTION_KEYS) {
+    if (section === heading) scores[section] += HEADING_BONUS
+    else if (headedSections.has(section)) scores[section] = -Infinity
+  }
+  return scores
+}
+
+function countFirstSentenceClauses(clauses: readonly Clause[]): number {
+  const count = clauses.findIndex((clause, index) => index > 0 && startsSentence(clause))
+  return count === -1 ? clauses.length : count
+}
+
+function startsSentence({ isSentenceStart, link, tokens }: Clause): boolean {
+  if (isSentenceStart) return true
+  if (link !== 'independent') return false
+  return Math.max(...Object.values(scoreClause(tokens))) >= MIN_RUN_ON_SENTENCE_SCORE
+}

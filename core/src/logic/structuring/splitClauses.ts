@@ -1,0 +1,102 @@
+import { CONTINUATION_OPENERS, CONTRAST_OPENERS } from '../../data/structuring/clauseOpeners'
+import {
+  CONCESSION_WORDS,
+  DEPENDENT_OPENERS,
+  SUBORDINATORS,
+} from '../../data/structuring/functionWords'
+import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../data/structuring/verbs'
+import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } from './clauseStarts'
+import { createPhraseMatcher } from './createPhraseMatcher'
+import { findBoundary, isJudgement, type Link, type OpenClause } from './findBoundary'
+import type { TaggedToken } from './tagCues'
+import { isWordIn } from './tokenize'
+import { isAuxiliary, isFiniteVerb, skipAdverbs } from './wordClasses'
+
+type Tokens = readonly TaggedToken[]
+
+/** The longest opening clause, such as "When you slow down,", that is searched for its comma. */
+const MAX_DEPENDENT_CLAUSE_LENGTH = 20
+
+export interface Clause {
+  tokens: Tokens
+  link: Link
+  /** Whether punctuation or a heading ended the text before this clause. */
+  isSentenceStart: boolean
+}
+
+const matchSentenceLink = createPhraseMatcher({
+  contrast: CONTRAST_OPENERS,
+  continuation: CONTINUATION_OPENERS,
+})
+
+/** Splits a sentence wherever its section could change. Every token is in exactly one clause. */
+export function splitClauses(tokens: Tokens): Clause[] {
+  const clauses: Clause[] = []
+  let start = 0
+  let link = getSentenceLink(tokens)
+  while (start < tokens.length) {
+    const next = findNextClause(tokens, start)
+    clauses.push({ tokens: tokens.slice(start, next.start), link, isSentenceStart: start === 0 })
+    start = next.start
+    link = next.link
+  }
+  return clauses
+}
+
+function getSentenceLink(tokens: Tokens): Link {
+  const lastWord = tokens[tokens.length - 1]?.word
+  if (lastWord === 'though' || lastWord === 'however') return 'contrast'
+  if (lastWord === 'too' || lastWord === 'either') return 'continuation'
+  return matchSentenceLink(tokens, 0)?.label ?? 'independent'
+}
+
+function findNextClause(tokens: Tokens, start: number): { start: number; link: Link } {
+  const commaEnd = findCommaEnd(tokens, start)
+  if (commaEnd && start === 0 && isWordIn(tokens[start], CONCESSION_WORDS)) {
+    return { start: commaEnd, link: 'contrast' }
+  }
+
+  const isDependent = isWordIn(tokens[skipIntroductions(tokens, start)], DEPENDENT_OPENERS)
+  const mainStart = isDependent && commaEnd ? commaEnd : start
+  const head = skipIntroductions(tokens, mainStart)
+  const isInstruction = startsInstruction(tokens, head)
+  const clause: OpenClause = {
+    isComplete: isInstruction,
+    hasBaseVerb: isInstruction,
+    isAdvice: startsAdvice(tokens, mainStart),
+  }
+  let isAwaitingVerb = !isInstruction && startsStatement(tokens, head)
+
+  for (let index = head; index < tokens.length; index++) {
+    const token = tokens[index]
+    const link = index > head && findBoundary(tokens, index, clause)
+    if (link) return { start: index, link }
+
+    if (isWordIn(token, SUBORDINATORS) && startsStatement(tokens, index + 1)) {
+      isAwaitingVerb = token?.word !== 'though'
+      clause.isComplete &&= !isAwaitingVerb
+    } else if (isFiniteVerb(tokens, index) || (!isAwaitingVerb && token && isJudgement(token))) {
+      isAwaitingVerb = false
+      clause.isComplete = true
+    }
+    clause.hasBaseVerb ||= isGovernedBaseVerb(tokens, index)
+    clause.isAdvice ||= token?.cue === 'advice'
+  }
+  return { start: tokens.length, link: 'independent' }
+}
+
+/** The index after the first pause near `start`, if more text follows it. */
+function findCommaEnd(tokens: Tokens, start: number): number | undefined {
+  const end = Math.min(start + MAX_DEPENDENT_CLAUSE_LENGTH, tokens.length - 1)
+  const offset = tokens.slice(start, end).findIndex(({ hasPause }) => hasPause)
+  return offset === -1 ? undefined : start + offset + 1
+}
+
+/** Whether the token at `index` is a base verb after "to", "you" or an auxiliary. */
+function isGovernedBaseVerb(tokens: Tokens, index: number): boolean {
+  const previous = tokens[skipAdverbs(tokens, index, -1)]
+  return (
+    isWordIn(tokens[index], ACTION_VERBS, AMBIGUOUS_VERBS) &&
+    (['to', 'you', 'they', 'not'].includes(previous?.word ?? '') || isAuxiliary(previous))
+  )
+}

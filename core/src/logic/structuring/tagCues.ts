@@ -1,0 +1,69 @@
+import { ADVICE, MILD_ADVICE } from '../../data/structuring/adviceCues'
+import { CRITICISM, MILD_CRITICISM, NEEDS } from '../../data/structuring/criticismCues'
+import { SECTION_MENTIONS } from '../../data/structuring/headings'
+import {
+  BACKGROUND_MARKERS,
+  NEGATORS,
+  NEUTRAL_PHRASES,
+  RESOLVERS,
+} from '../../data/structuring/modifierCues'
+import { FAINT_PRAISE, MILD_PRAISE, PRAISE } from '../../data/structuring/praiseCues'
+import { createPhraseMatcher } from './createPhraseMatcher'
+import { createToken, type Token } from './tokenize'
+
+const PHRASES_BY_CUE = {
+  neutral: NEUTRAL_PHRASES,
+  strengthsMention: SECTION_MENTIONS.strengths,
+  growthAreasMention: SECTION_MENTIONS.growthAreas,
+  nextStepsMention: SECTION_MENTIONS.nextSteps,
+  negator: NEGATORS,
+  exclusion: ['without'],
+  resolver: RESOLVERS,
+  background: BACKGROUND_MARKERS,
+  criticism: CRITICISM,
+  need: NEEDS,
+  advice: ADVICE,
+  praise: PRAISE,
+  mildCriticism: MILD_CRITICISM,
+  mildAdvice: MILD_ADVICE,
+  mildPraise: MILD_PRAISE,
+  faintPraise: FAINT_PRAISE,
+}
+
+export type Cue = keyof typeof PHRASES_BY_CUE
+
+export interface TaggedToken extends Token {
+  /** The cue whose phrase includes this token. */
+  cue: Cue | undefined
+  /** True for each token of a cue phrase except the first. */
+  isCueContinuation: boolean
+}
+
+const matchCue = createPhraseMatcher(PHRASES_BY_CUE)
+
+/** Tags non-overlapping cue phrases from left to right. */
+export function tagCues(tokens: readonly Token[]): TaggedToken[] {
+  let cue: Cue | undefined
+  let cueEnd = 0
+  return tokens.map((token, index) => {
+    const isCueContinuation = index < cueEnd
+    if (!isCueContinuation) {
+      const match = matchCue(tokens, index)
+      cue = match?.label ?? inferCueFromPrefix(token.word)
+      cueEnd = index + (match?.tokenCount ?? 1)
+    }
+    return { ...token, cue, isCueContinuation }
+  })
+}
+
+/** Covers unlisted words such as "well-argued", "underdeveloped" and "unconvincing". */
+function inferCueFromPrefix(word: string): Cue | undefined {
+  if (word.startsWith('well-')) return 'praise'
+  if (/^(?:under(?!lin)|over|mis|un(?!der|expect|prompt|aid|pack|cover|it)).{3,}ed$/.test(word)) {
+    return 'criticism'
+  }
+  if (!word.startsWith('un')) return undefined
+
+  const rootCue = matchCue([createToken(word.slice('un'.length))], 0)?.label
+  return rootCue === 'praise' || rootCue === 'mildPraise' ? 'criticism' : undefined
+}

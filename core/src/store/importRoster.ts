@@ -10,7 +10,7 @@ export interface ImportSummary {
   updatedCount: number
 }
 
-/** Saves all of `rows` or none. An updated student keeps everything but the name and `externalId`. */
+/** Saves all of `rows` or none. An update changes only the name and `externalId`. */
 export async function importRoster(
   { store, runtime }: { store: NotebookStore; runtime: Runtime },
   classId: string,

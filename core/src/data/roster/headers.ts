@@ -19,7 +19,7 @@ export const HEADER_SYNONYMS = {
   lastName: [
     'last name', 'last names', 'surname', 'family name', 'last surname', 'legal last name',
     'last name legal', 'legal surname', 'legal family name', 'legal last', 'last', 'l name',
-    'preferred last name', 'preferred surname', 'txtSurname',
+    'preferred last name', 'preferred surname', 'txtSurname', 'last initial',
     'apellidos', 'apellido', 'primer apellido', '1er apellido', 'apellido 1', 'apellido paterno',
     'nom de famille', 'nom famille', 'nachname', 'familienname', 'zuname', 'long name', 'langname',
   ],

@@ -7,10 +7,12 @@ const CONTROL_CHARACTERS = /\p{Cc}/gu
 /** Excel's `="00123"`, or quotes that the parser kept because a space preceded them. */
 const QUOTED_TEXT = /^=?"([^"]*)"$/
 const REPLACEMENT_CHARACTER = '\ufffd'
+/** Far above any valid name or id. Later text is ignored, which bounds the cost of each cell. */
+const MAX_CELL_LENGTH = 1000
 
 /** Returns the normalized text of a cell, or '' if `column` is undefined or out of range. */
 export function readCell(row: RosterRow, column: number | undefined): string {
-  const cell = column === undefined ? undefined : row.cells[column]
+  const cell = column === undefined ? undefined : row.cells[column]?.slice(0, MAX_CELL_LENGTH)
   if (!cell) return ''
   const visibleText = cell.replace(INVISIBLE_CHARACTERS, '').replace(CONTROL_CHARACTERS, ' ')
   return collapseWhitespace(visibleText.trim().replace(QUOTED_TEXT, '$1')).normalize('NFC')

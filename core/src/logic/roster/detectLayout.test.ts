@@ -58,7 +58,7 @@ describe('detectLayout', () => {
   })
 
   it('does not take the role "Student" for a header', () => {
-    expect(detectLines('Ann,Lee,Student', 'Bo,Diaz,Student')).toEqual({ columns: {} })
+    expect(detectLines('Ann,Lee,Student,Active', 'Bo,Diaz,Student,Active')).toEqual({ columns: {} })
   })
 
   it('suggests the class column', () => {

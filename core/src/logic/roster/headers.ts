@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit'
+import { compact, isEqual, orderBy } from 'es-toolkit'
 import {
   CONNECTORS,
   HEADER_SYNONYMS,
@@ -38,7 +38,7 @@ const SYNONYMS_BY_KEY = new Map(
   ),
 )
 
-/** Lists every way to read a key such as "studentsurname" or "nomdeleleve" without its student word. */
+/** Lists each way to remove the student word from a key such as "studentsurname" or "nomeleve". */
 function listBaseKeys(key: string): string[] {
   const prefixes = STUDENT_WORDS.filter((word) => key.startsWith(word))
   const suffixes = STUDENT_WORDS.filter((word) => key.endsWith(word))
@@ -71,18 +71,14 @@ export function findColumns(header: RosterRow | undefined, kind: HeaderKind): nu
   return orderBy(matches, ['isQualified', 'rank'], ['desc', 'asc']).map(({ column }) => column)
 }
 
-/** Counts the distinct header kinds in a row. Returns 0 if none of them is a name. */
-function scoreHeader(table: RosterTable, index: number): number {
-  // A cell that equals the one above or below it is data, such as the role "Student".
-  const isRepeated = (column: number) =>
-    [index - 1, index + 1].some(
-      (adjacentIndex) => table[adjacentIndex]?.cells[column] === table[index]?.cells[column],
-    )
-  const matches = uniqBy(matchHeaders(table[index]), ({ kind }) => kind)
-  const hasName = matches.some(
-    ({ kind, column }) => NAME_KINDS.includes(kind) && (matches.length > 1 || !isRepeated(column)),
-  )
-  return hasName ? matches.length : 0
+/** Counts the distinct header kinds in `row`. Returns 0 if none of them is a name. */
+function scoreHeader(row: RosterRow, adjacentRows: RosterTable): number {
+  // A cell that recurs in a different, adjacent row is data, such as the role "Student".
+  const differentRows = adjacentRows.filter(({ cells }) => !isEqual(cells, row.cells))
+  const kinds = matchHeaders(row)
+    .filter(({ column }) => differentRows.every(({ cells }) => cells[column] !== row.cells[column]))
+    .map(({ kind }) => kind)
+  return kinds.some((kind) => NAME_KINDS.includes(kind)) ? new Set(kinds).size : 0
 }
 
 /** Returns the index of the highest-scoring row. Ties go to the fuller row, then the earlier. */
@@ -91,7 +87,7 @@ export function findHeaderIndex(table: RosterTable): number | undefined {
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((row, index) => ({
       index,
-      score: scoreHeader(table, index),
+      score: scoreHeader(row, compact([table[index - 1], table[index + 1]])),
       cellCount: row.cells.filter(isFilled).length,
     }))
     .filter(({ score }) => score > 0)

@@ -35,6 +35,15 @@ function isWorkbook(bytes: Uint8Array): boolean {
   )
 }
 
+/** Excel can pad a file with a million rows of bare delimiters, which are slow to parse. */
+function trimTrailingBlankRows(text: string): string {
+  const padding = new Set([...DELIMITERS, '\n'])
+  let contentEnd = text.length
+  while (padding.has(text.charAt(contentEnd - 1))) contentEnd -= 1
+  const lineEnd = text.indexOf('\n', contentEnd)
+  return lineEnd === -1 ? text : text.slice(0, lineEnd + 1)
+}
+
 /** A stray quote is harmless within one line. Across lines, it has merged the rows after it. */
 function hasUnclosedQuote({ data, errors }: Papa.ParseStepResult<string[]>): boolean {
   if (errors.length === 0) return false
@@ -111,7 +120,11 @@ export function parseRosterTable(
   if (DOCUMENT_START.test(text) || text.includes('\0')) return { problem: { code: 'notCsv' } }
 
   const maxRowCount = HEADER_SEARCH_ROW_COUNT + MAX_ROSTER_ROW_COUNT + 1
-  const { rows, unclosedQuoteLine } = parseRows(text, findDelimiter(text), maxRowCount)
+  const { rows, unclosedQuoteLine } = parseRows(
+    trimTrailingBlankRows(text),
+    findDelimiter(text),
+    maxRowCount,
+  )
   if (unclosedQuoteLine !== undefined) {
     return { problem: { code: 'unclosedQuote', line: unclosedQuoteLine } }
   }

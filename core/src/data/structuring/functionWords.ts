@@ -5,8 +5,10 @@ export const DETERMINERS = parseWords(`
   several few no another half one two three four five six ten
 `)
 
-/** The determiners that typically follow an imperative. */
-export const OBJECT_DETERMINERS = parseWords('the your each every these those')
+/** Words that typically open the object of an imperative. */
+export const OBJECT_OPENERS = parseWords(`
+  the your each every these those them yourself
+`)
 
 /** Pronouns that can only be a subject. */
 export const SUBJECT_PRONOUNS = parseWords('i he she we they')
@@ -63,8 +65,8 @@ export const LINKING_VERBS = parseWords('be seem look sound feel get become rema
 /** Words whose complement can be a whole clause: "I think it works", "the way you explain". */
 export const CLAUSE_TAKING_WORDS = parseWords(`
   think know say said see tell show mean hope wish feel suggest recommend notice believe realise
-  prove ensure check remember forget assume argue like love sure glad pleased way make help let
-  seem
+  prove ensure check remember forget assume argue like love sure glad pleased way make help let seem
+  thank
 `)
 
 export const CONTRAST_WORDS = parseWords('but however although though whereas except yet')

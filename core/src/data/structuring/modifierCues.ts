@@ -3,32 +3,40 @@ import { parsePhrases } from './parseList'
 /** Criticism on their own ("no labels"), and praise before criticism ("no mistakes"). */
 export const NEGATORS = parsePhrases(`
   not, no, never, none, nothing, nobody, nowhere, nor, rarely, seldom, hardly, barely, scarcely,
-  avoid
+  avoid, very few
 `)
+
+/** Mild negators. What follows them is absent: "without a clear plan". */
+export const EXCLUSIONS = parsePhrases('without, instead of, rather than, at the expense of')
 
 /** Praise before criticism ("fixed the errors"), and nothing on their own. */
 export const RESOLVERS = parsePhrases(`
-  no longer, no more, used to, fewer, less, reduced, free of|from, overcome, fix, corrected, corrects,
-  correcting, self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated, learn from,
-  cope with, deal with, work|push through, sorted out, admit, identifies, identified, zero
+  no longer, no more, used to, fewer, less, reduced, free of|from, overcome, fix, corrected,
+  corrects, correcting, self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated,
+  learn from, cope with, deal with, work|push through, sorted out, admit, identifies, identified,
+  zero, checks|checked for
 `)
 
 /** The rest of the clause is background, so its cues count for less: "calm even when stuck". */
 export const BACKGROUND_MARKERS = parsePhrases(`
   when, whenever, if, despite, in spite of, even though|when|if|with|on|after, before, after, until,
-  so that, instead of, rather than, about, how, why, who
+  so that, about, how, why, who, what
 `)
 
 /** Phrases that contain a cue word but carry no judgement. The longest match hides the cue. */
 export const NEUTRAL_PHRASES = parsePhrases(`
   as well, not only|just, no doubt|end|matter|wonder, whether or not, if not, a great|good deal,
   problem solving|solver, word|story|maths|math|multi-step|practice problem, trial and error,
-  error analysis|bar|handling|message, percentage|standard|experimental error, sources|margin of error,
-  missing number|angle|value|addend, right angle|hand|foot|now|away|side|triangle|at|after, pretty much,
-  perfect tense|square, present|past perfect, great fire|depression|war|britain|gatsby|wall,
-  strong|weak acid|base|alkali, best fit, short story|division|vowel|answer, tricky words,
-  rough draft, independent variable|reading|work, creative writing, persuasive essay|letter|writing,
+  error analysis|bar|handling|message, percentage|standard|experimental error,
+  sources|margin of error, missing number|angle|value|addend,
+  right angle|hand|foot|now|away|side|triangle|at|after, pretty much, perfect tense|square,
+  present|past perfect, great fire|depression|war|britain|gatsby|wall, strong|weak acid|base|alkali,
+  best fit, short story|division|vowel|answer, tricky words, rough draft,
+  independent variable|reading|work, creative writing, persuasive essay|letter|writing,
   the|his|her|their|special|others needs of, at the same time, sit still, sitting still, still life,
   this|that|what|the kind of, a bit of, future tense, you know, lately, likely, fairly, shortly,
-  generally, basically, obviously, broadly, roughly, evening, lively debate about, a little more
+  basically, roughly, evening, a little more, slow down|right, step by step, little ones,
+  quiet confidence|determination|reading, a little bit of,
+  will often|always|happily|usually|readily, would say, must say|admit, will say|admit,
+  i|we could see|hear|tell|feel|picture|follow, you could see|hear|tell|feel, i'll give you that
 `)

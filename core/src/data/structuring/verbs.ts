@@ -9,19 +9,22 @@ export const ACTION_VERBS = parseWords(`
   construct consult continue contribute convert create cut decide dedicate deepen define delete
   demonstrate describe develop devote dig discuss distinguish divide do double-check draw edit
   elaborate eliminate email embed emphasise encourage engage ensure establish evaluate examine
-  expand explain explore express extend familiarise fill find finish fix focus follow gather get give
-  go have hold identify imagine improve include incorporate increase indicate insert integrate
+  expand explain explore express extend familiarise fill find finish fix focus follow gather get
+  give go have hold identify imagine improve include incorporate increase indicate insert integrate
   interpret introduce investigate invite involve join jot justify keep lean learn leave let lift
   listen locate look maintain make manage meet memorise mention monitor move multiply observe offer
   organise paraphrase participate pay perform persevere pick polish practise predict prepare pretend
-  prioritise produce proofread proof-read prove provide pull push put raise re-read reach read recite
-  reconsider redo redraft redraw reduce refer refine reflect rehearse relate relax remember remind
-  remove reorder reorganise repeat rephrase replace reread resist respond restate restructure
+  prioritise produce proofread proof-read prove provide pull push put raise re-read reach read
+  recite reconsider redo redraft redraw reduce refer refine reflect rehearse relate relax remember
+  remind remove reorder reorganise repeat rephrase replace reread resist respond restate restructure
   resubmit retake retell rethink revise revisit reword rework rewrite save say see seek select send
   set share sharpen shorten show simplify sing sit skim solve speak specify spell spend split stand
   start stay stick stop strengthen stretch strive submit substitute summarise swap tackle take talk
   teach tell think throw tighten translate treat trim trust try underline unpack update use vary
-  verify visit volunteer wait walk watch wear weave weigh widen write
+  verify visit volunteer wait walk watch wear weave weigh widen write exaggerate alternate allocate
+  anticipate attach cross-check condense customise deliver differentiate download enter minimise
+  maximise modify pronounce quantify reinforce rearrange recap recheck recalculate refactor rename
+  reserve signpost substantiate synthesise skim-read visualise utilise adhere
 `)
 
 /** The action verbs that can also open a subject: "focus in lessons has improved". */
@@ -29,14 +32,16 @@ export const NOUN_LIKE_ACTION_VERBS = parseWords('aim complete finish focus set 
 
 /** Verbs that are as often nouns or adjectives: "label the axes", but "label placement". */
 export const AMBIGUOUS_VERBS = parseWords(`
-  act address anchor answer approach attempt back balance blend book break call challenge change chat
-  circle clean close color colour comment contact control copy correct count cover cross design
+  act address anchor answer approach attempt back balance blend book break call challenge change
+  chat circle clean close color colour comment contact control copy correct count cover cross design
   double draft drill drop end estimate experiment finalise flip form frame group hand help highlight
   label lay lead limit line link list log lower map mark match measure mix model name note number
   open order outline pace pack pair pass pause place plan play plot point pop practice present press
   print quiz quote record reference research rest return review roll round run scan schedule
   separate shade sign sketch slow sort sound space state step structure study support switch test
-  tidy tie time trace track train turn type warm work
+  tidy tie time trace track train turn type warm work wash drive tuck kick pin paste post search
+  shift slide spread squeeze stagger tap tick tune tweak upload wipe zoom file film chunk cycle dip
+  face grip layer lock merge narrow paint pitch rank rate shape shoot swing tally
 `)
 
 /** Verbs that describe the student or the work and do not open an instruction. */
@@ -46,7 +51,8 @@ export const DESCRIPTIVE_VERBS = parseWords(`
   exceed excel exhibit fade fail fall feel flow forget gain grab grasp grow guess handle happen
   hesitate ignore interrupt jump know lack like lose love master miss muddle nail need notice omit
   overlook panic possess prefer receive recognise refuse rely remain require rush seem settle shine
-  shout skip slip struggle suffer suggest tend understand wander want waste
+  shout skip slip struggle suffer suggest tend understand wander want waste fit float fight stump
+  assume lag cry vanish belong consist differ suit reveal self-correct
 `)
 
 /** Each entry is a base form followed by its irregular forms. */
@@ -64,3 +70,6 @@ export const IRREGULAR_VERBS = parsePhrases(`
 
 /** Verbs that a negation passes through: "does not make mistakes". */
 export const LIGHT_VERBS = parseWords('be have make get seem become cause')
+
+/** Verbs whose object is followed by a base verb: "let others speak". */
+export const CAUSATIVE_VERBS = parseWords('let help make see hear watch have')

@@ -16,6 +16,9 @@ const CONTRAST_STAY_COSTS: Scores = { strengths: 1.7, growthAreas: 0.3, nextStep
 /** Advice tends to follow a fault, so an unclear clause between praise and advice is one. */
 const SKIPPED_GROWTH_AREA_COST = 0.15
 
+/** Keeps an unclear first clause in the initial section. */
+const FIRST_CLAUSE_SWITCH_COST = 0.25
+
 export interface ScoredClause {
   link: Link
   scores: Scores
@@ -47,7 +50,10 @@ export function assignSections(
 }
 
 function extendPath(previous: Path, clause: ScoredClause, section: FeedbackSectionKey): Path {
-  const cost = getTransitionCost(previous.section, section, clause.link)
+  const leavesInitialSection = !previous.previous && section !== previous.section
+  const cost =
+    getTransitionCost(previous.section, section, clause.link) +
+    (leavesInitialSection ? FIRST_CLAUSE_SWITCH_COST : 0)
   return { section, total: previous.total + clause.scores[section] - cost, previous }
 }
 

@@ -10,7 +10,8 @@ import {
   CONTRAST_WORDS,
   DEGREE_ADVERBS,
   DETERMINERS,
-  OBJECT_DETERMINERS,
+  OBJECT_OPENERS,
+  OBJECT_PRONOUNS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
@@ -88,6 +89,7 @@ export function startsInstruction(tokens: Tokens, index: number): boolean {
   if (startsSuggestion(tokens, index)) return true
   if (token.word === 'to') return isWordIn(next, PURPOSE_VERBS)
   if (next?.word === 'of' || isAuxiliary(next)) return false
+  if (token.word === 'have') return isWordIn(next, DETERMINERS, OBJECT_PRONOUNS)
 
   const isSubject = findVerbAfterSubject(tokens, index) !== undefined
   if (isWordIn(token, ACTION_VERBS)) return !isSubject || !isWordIn(token, NOUN_LIKE_ACTION_VERBS)
@@ -100,7 +102,7 @@ export function startsInstruction(tokens: Tokens, index: number): boolean {
 function isUnlistedImperative(tokens: Tokens, index: number): boolean {
   const token = tokens[index]
   if (!token || token.cue || !isContentWord(token) || token.forms.length > 1) return false
-  return isWordIn(tokens[index + 1], OBJECT_DETERMINERS) && !startsStatement(tokens, index + 1)
+  return isWordIn(tokens[index + 1], OBJECT_OPENERS) && !startsStatement(tokens, index + 1)
 }
 
 /** Whether a judgement without a verb starts at `start`: "really lovely colours". */

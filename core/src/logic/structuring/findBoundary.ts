@@ -11,7 +11,7 @@ import {
   startsStatement,
   startsSuggestion,
 } from './clauseStarts'
-import { canEndClause, startsRunOnClause } from './startsRunOnClause'
+import { canEndClause, startsEvidentClause, startsRunOnClause } from './startsRunOnClause'
 import type { TaggedToken } from './tagCues'
 import { isWordIn } from './tokenize'
 import { isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
@@ -31,6 +31,8 @@ export interface OpenClause {
   /** It has an infinitive or an imperative, which a later base verb can be coordinated with. */
   hasBaseVerb: boolean
   isAdvice: boolean
+  /** Its sentence has punctuation, so an unmarked boundary needs more evidence. */
+  isPunctuated: boolean
 }
 
 /** The link to a clause that starts at `index`, or `undefined` if `clause` continues there. */
@@ -44,6 +46,7 @@ export function findBoundary(tokens: Tokens, index: number, clause: OpenClause):
   if (token.word === 'and' || tokens[index - 1]?.hasPause) {
     return startsCoordinatedClause(tokens, index, clause) ? 'coordination' : undefined
   }
+  if (clause.isPunctuated) return startsEvidentClause(tokens, index) ? 'continuation' : undefined
   if (startsRunOnClause(tokens, index)) return 'independent'
 
   const followsNoun = canEndClause(tokens, index - 1) && !isFiniteVerb(tokens, index - 1)
@@ -80,6 +83,7 @@ function hasJudgementAhead(tokens: Tokens, index: number): boolean {
   return tokens.slice(index, index + FRAGMENT_WINDOW_LENGTH).some(isJudgement)
 }
 
-export function isJudgement({ cue }: TaggedToken): boolean {
+export function isJudgement(token: TaggedToken | undefined): boolean {
+  const cue = token?.cue
   return cue === 'praise' || cue === 'criticism' || cue === 'need' || cue === 'negator'
 }

@@ -24,6 +24,7 @@ const SCORES_BY_CUE: Partial<Record<Cue, Partial<Scores>>> = {
   negator: { growthAreas: 4 },
   need: { growthAreas: 4, nextSteps: 2.5 },
   praise: { strengths: 3 },
+  prediction: { nextSteps: 2.2 },
   mildCriticism: { growthAreas: 2 },
   exclusion: { growthAreas: 2 },
   mildPraise: { strengths: 1.5 },
@@ -35,7 +36,21 @@ const SCORES_BY_CUE: Partial<Record<Cue, Partial<Scores>>> = {
 /** A statement with no cue is more often an unlisted fault than unlisted praise or advice. */
 const STATEMENT_SCORES: Scores = { strengths: 0, growthAreas: 0.2, nextSteps: -0.5 }
 const FRAGMENT_SCORES: Scores = { strengths: 0, growthAreas: 0, nextSteps: 0 }
-const BACKGROUND_FACTOR = 0.45
+type CueOverrides = Partial<Record<Cue, Cue>>
+
+/** How a cue changes the meaning of the cues after it in the clause. */
+const OVERRIDES_BY_CUE: Partial<Record<Cue, CueOverrides>> = {
+  exclusion: { praise: 'criticism', mildPraise: 'criticism' },
+  prediction: { praise: 'advice', mildPraise: 'advice' },
+  negator: {},
+}
+const REVERSING_CUES: readonly Cue[] = ['negator', 'exclusion', 'resolver']
+const OVERRIDES_AFTER_REVERSAL: CueOverrides = {
+  criticism: 'neutral',
+  mildCriticism: 'neutral',
+  need: 'neutral',
+}
+const BACKGROUND_FACTOR = 0.3
 /** The most tokens between a negator and the criticism that it reverses. */
 const MAX_NEGATION_GAP = 4
 
@@ -48,7 +63,7 @@ export function scoreClause(tokens: Tokens): Scores {
       const score = cueScores?.[section]
       if (score) scores[section] = Math.max(scores[section], score * factor)
     }
-    if (cue === 'background') factor = BACKGROUND_FACTOR
+    if (cue === 'background' && index > 0) factor = BACKGROUND_FACTOR
     if (tokens[index]?.hasPause) factor = 1
   }
   return hasInstruction(tokens) ? { ...scores, ...SCORES_BY_CUE.advice } : scores
@@ -74,15 +89,16 @@ function hasInstruction(tokens: Tokens): boolean {
 
 /** The cue that starts at each token, after negation and position are taken into account. */
 function resolveCues(tokens: Tokens): (Cue | undefined)[] {
-  let isReversed = false
-  return tokens.map(({ cue, isCueContinuation }, index) => {
-    if (isCueContinuation) return undefined
-    if (cue === 'negator' || cue === 'exclusion' || cue === 'resolver') {
-      isReversed = precedesFault(tokens, index)
-      return isReversed ? 'praise' : cue
+  let overrides: CueOverrides = {}
+  return tokens.map(({ isCueContinuation }, index) => {
+    const cue = isCueContinuation ? undefined : resolveByPosition(tokens, index)
+    if (!cue) return undefined
+    if (REVERSING_CUES.includes(cue) && precedesFault(tokens, index)) {
+      overrides = OVERRIDES_AFTER_REVERSAL
+      return 'praise'
     }
-    if (isReversed && isFault(cue)) return undefined
-    return resolveByPosition(tokens, index)
+    overrides = OVERRIDES_BY_CUE[cue] ?? overrides
+    return overrides[cue] ?? cue
   })
 }
 
@@ -113,8 +129,4 @@ function precedesFault(tokens: Tokens, start: number): boolean {
     if (isVerb(token) && !token.word.endsWith('ing')) return false
   }
   return false
-}
-
-function isFault(cue: Cue | undefined): boolean {
-  return cue === 'criticism' || cue === 'mildCriticism' || cue === 'need'
 }

@@ -1,9 +1,5 @@
 import { CONTINUATION_OPENERS, CONTRAST_OPENERS } from '../../data/structuring/clauseOpeners'
-import {
-  CONCESSION_WORDS,
-  DEPENDENT_OPENERS,
-  SUBORDINATORS,
-} from '../../data/structuring/functionWords'
+import { CONCESSION_WORDS, DEPENDENT_OPENERS } from '../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../data/structuring/verbs'
 import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } from './clauseStarts'
 import { createPhraseMatcher } from './createPhraseMatcher'
@@ -16,6 +12,9 @@ type Tokens = readonly TaggedToken[]
 
 /** The longest opening clause, such as "When you slow down,", that is searched for its comma. */
 const MAX_DEPENDENT_CLAUSE_LENGTH = 20
+const MAX_PUNCTUATED_PHRASE_LENGTH = 24
+/** A clause of this many tokens is assumed to have a verb, even if none was recognised. */
+const ASSUMED_COMPLETE_LENGTH = 4
 
 export interface Clause {
   tokens: Tokens
@@ -32,15 +31,23 @@ const matchSentenceLink = createPhraseMatcher({
 /** Splits a sentence wherever its section could change. Every token is in exactly one clause. */
 export function splitClauses(tokens: Tokens): Clause[] {
   const clauses: Clause[] = []
+  const isPunctuated = hasPunctuation(tokens)
   let start = 0
   let link = getSentenceLink(tokens)
   while (start < tokens.length) {
-    const next = findNextClause(tokens, start)
+    const next = findNextClause(tokens, start, isPunctuated)
     clauses.push({ tokens: tokens.slice(start, next.start), link, isSentenceStart: start === 0 })
     start = next.start
     link = next.link
   }
   return clauses
+}
+
+/** A final stop alone is not enough: some recognisers add one to a whole unpunctuated take. */
+function hasPunctuation(tokens: Tokens): boolean {
+  const phraseCount = tokens.filter(({ hasPause }) => hasPause).length + 1
+  const hasFinalStop = /[.!?]/.test(tokens[tokens.length - 1]?.text ?? '')
+  return hasFinalStop && tokens.length / phraseCount <= MAX_PUNCTUATED_PHRASE_LENGTH
 }
 
 function getSentenceLink(tokens: Tokens): Link {
@@ -50,7 +57,11 @@ function getSentenceLink(tokens: Tokens): Link {
   return matchSentenceLink(tokens, 0)?.label ?? 'independent'
 }
 
-function findNextClause(tokens: Tokens, start: number): { start: number; link: Link } {
+function findNextClause(
+  tokens: Tokens,
+  start: number,
+  isPunctuated: boolean,
+): { start: number; link: Link } {
   const commaEnd = findCommaEnd(tokens, start)
   if (commaEnd && start === 0 && isWordIn(tokens[start], CONCESSION_WORDS)) {
     return { start: commaEnd, link: 'contrast' }
@@ -64,21 +75,18 @@ function findNextClause(tokens: Tokens, start: number): { start: number; link: L
     isComplete: isInstruction,
     hasBaseVerb: isInstruction,
     isAdvice: startsAdvice(tokens, mainStart),
+    isPunctuated,
   }
-  let isAwaitingVerb = !isInstruction && startsStatement(tokens, head)
+  const hasSubject = !isInstruction && startsStatement(tokens, head)
 
   for (let index = head; index < tokens.length; index++) {
     const token = tokens[index]
     const link = index > head && findBoundary(tokens, index, clause)
     if (link) return { start: index, link }
 
-    if (isWordIn(token, SUBORDINATORS) && startsStatement(tokens, index + 1)) {
-      isAwaitingVerb = token?.word !== 'though'
-      clause.isComplete &&= !isAwaitingVerb
-    } else if (isFiniteVerb(tokens, index) || (!isAwaitingVerb && token && isJudgement(token))) {
-      isAwaitingVerb = false
-      clause.isComplete = true
-    }
+    clause.isComplete ||=
+      isFiniteVerb(tokens, index) ||
+      (!hasSubject && (isJudgement(token) || index - head + 1 >= ASSUMED_COMPLETE_LENGTH))
     clause.hasBaseVerb ||= isGovernedBaseVerb(tokens, index)
     clause.isAdvice ||= token?.cue === 'advice'
   }

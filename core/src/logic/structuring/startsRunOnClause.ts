@@ -1,4 +1,5 @@
 import {
+  AMBIGUOUS_PRONOUNS,
   CLAUSE_TAKING_WORDS,
   CONJUNCTIONS,
   DEGREE_ADVERBS,
@@ -11,7 +12,12 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../../data/structuring/functionWords'
-import { ACTION_VERBS, AMBIGUOUS_VERBS, DESCRIPTIVE_VERBS } from '../../data/structuring/verbs'
+import {
+  ACTION_VERBS,
+  AMBIGUOUS_VERBS,
+  CAUSATIVE_VERBS,
+  DESCRIPTIVE_VERBS,
+} from '../../data/structuring/verbs'
 import {
   findVerbAfterSubject,
   matchIntroduction,
@@ -29,10 +35,13 @@ import {
   isContentWord,
   isFiniteVerb,
   isPredicative,
+  isVerb,
   skipAdverbs,
 } from './wordClasses'
 
 type Tokens = readonly TaggedToken[]
+
+const MAX_GERUND_SUBJECT_LENGTH = 9
 
 /** Whether a clause starts at `index` with no punctuation or conjunction to mark it. */
 export function startsRunOnClause(tokens: Tokens, index: number): boolean {
@@ -48,6 +57,18 @@ export function startsRunOnClause(tokens: Tokens, index: number): boolean {
   )
 }
 
+/** A run-on clause that is marked by a capital, a personal subject or a cue for advice or need. */
+export function startsEvidentClause(tokens: Tokens, index: number): boolean {
+  const token = tokens[index]
+  const isMarked =
+    /^[A-Z][a-z]/.test(token?.text ?? '') ||
+    ['he', 'she', 'your', 'his', 'her'].includes(token?.word ?? '') ||
+    token?.cue === 'advice' ||
+    token?.cue === 'need' ||
+    startsSuggestion(tokens, index)
+  return isMarked && startsRunOnClause(tokens, index)
+}
+
 /** False for a word that needs a complement, such as "the", "with", "is" or "think". */
 export function canEndClause(tokens: Tokens, index: number): boolean {
   const token = tokens[index]
@@ -55,7 +76,8 @@ export function canEndClause(tokens: Tokens, index: number): boolean {
   if (isAuxiliary(lastNonAdverb) || isWordIn(lastNonAdverb, SUBJECT_PRONOUNS, CONJUNCTIONS)) {
     return false
   }
-  if (lastNonAdverb?.word === 'to' || token?.word === 'not') return false
+  if (['to', 'not', 'be', 'been'].includes(lastNonAdverb?.word ?? '')) return false
+  if (token?.isCueContinuation && token.word === 'on') return token.cue === 'praise'
   if (isWordIn(token, PARTICLES, FINAL_ADVERBS, STANDALONE_DETERMINERS)) return true
   return (
     !isWordIn(token, DETERMINERS, PREPOSITIONS, SUBORDINATORS, DEGREE_ADVERBS) &&
@@ -71,9 +93,13 @@ function startsRunOnInstruction(tokens: Tokens, index: number): boolean {
   if (followsAttributiveCue(tokens, index)) return false
   if (startsSuggestion(tokens, index)) return true
   if (isWordIn(token, ACTION_VERBS)) return startsInstruction(tokens, index)
+
+  const hasObject = isWordIn(token, AMBIGUOUS_VERBS)
+    ? isWordIn(next, DETERMINERS, OBJECT_PRONOUNS) || ['up', 'out', 'down'].includes(next.word)
+    : isWordIn(next, OBJECT_PRONOUNS)
+  const followsEnding = isClearEnding(tokens, index - 1) || hasSuffix(tokens[index - 1], 's')
   return (
-    isWordIn(token, AMBIGUOUS_VERBS) &&
-    (isWordIn(next, DETERMINERS, OBJECT_PRONOUNS) || isClearEnding(tokens, index - 1)) &&
+    (hasObject || (followsEnding && isWordIn(next, PREPOSITIONS))) &&
     startsInstruction(tokens, index) &&
     !startsStatement(tokens, index + 1)
   )
@@ -81,9 +107,10 @@ function startsRunOnInstruction(tokens: Tokens, index: number): boolean {
 
 function startsRunOnStatement(tokens: Tokens, index: number): boolean {
   const token = tokens[index]
+  if (startsGerundSubject(tokens, index)) return true
   if (!startsStatement(tokens, index)) return false
-  if (isWordIn(token, SUBJECT_PRONOUNS) || isAuxiliary(token)) return true
-  if (takesObject(tokens, index - 1) && token?.word !== 'you') return false
+  if (isWordIn(token, SUBJECT_PRONOUNS) || isAuxiliary(token) || token?.word === 'you') return true
+  if (takesObject(tokens, index - 1) || token?.word === 'that') return false
   if (!isContentWord(token)) return true
 
   // Without a determiner, the subject's first word is known only after a clear ending.
@@ -91,12 +118,26 @@ function startsRunOnStatement(tokens: Tokens, index: number): boolean {
   const verb = tokens[verbIndex]
   if (isClearEnding(tokens, index - 1)) return !isWordIn(verb, ACTION_VERBS) || isAuxiliary(verb)
   return (
-    verbIndex === skipAdverbs(tokens, index, 1) &&
+    verbIndex <= skipAdverbs(tokens, index, 1) + (endsNounPhrase(tokens, index - 1) ? 1 : 0) &&
     (isAuxiliary(verb) || verb?.cue === 'need') &&
     !startsInstruction(tokens, verbIndex) &&
     isContentWord(tokens[index - 1]) &&
     !followsAttributiveCue(tokens, index)
   )
+}
+
+/** Whether an "-ing" subject leads to a prediction: "using a checklist would help". */
+function startsGerundSubject(tokens: Tokens, index: number): boolean {
+  if (!hasSuffix(tokens[index], 'ing') || !isVerb(tokens[index])) return false
+  const verb = tokens
+    .slice(index + 1, index + MAX_GERUND_SUBJECT_LENGTH)
+    .find((token) => isAuxiliary(token) || isWordIn(token, SUBJECT_PRONOUNS, AMBIGUOUS_PRONOUNS))
+  return ['would', 'will', 'might', 'may', 'could', 'should'].includes(verb?.word ?? '')
+}
+
+/** A plural noun does not modify the next noun. */
+function endsNounPhrase(tokens: Tokens, index: number): boolean {
+  return hasSuffix(tokens[index], 's') && !isFiniteVerb(tokens, index)
 }
 
 /** Report style omits the subject: "reads well needs to slow down". */
@@ -111,10 +152,11 @@ function startsRunOnPredicate(tokens: Tokens, index: number): boolean {
   )
 }
 
-/** A verb after one of these pronouns belongs to it: "you always check", "help him check". */
+/** True for the verb in "you always check" and in "help him check". */
 function followsPossibleSubject(tokens: Tokens, index: number): boolean {
-  const word = tokens[skipAdverbs(tokens, index, -1)]?.word ?? ''
-  return ['you', 'him', 'her', 'me', 'us'].includes(word)
+  const subjectIndex = skipAdverbs(tokens, index, -1)
+  const word = tokens[subjectIndex]?.word
+  return word === 'you' || isFormIn(tokens[subjectIndex - 1], CAUSATIVE_VERBS)
 }
 
 /** The word after an adjective is its noun: "a good start". */

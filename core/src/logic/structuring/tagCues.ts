@@ -1,8 +1,9 @@
-import { ADVICE, MILD_ADVICE } from '../../data/structuring/adviceCues'
+import { ADVICE, MILD_ADVICE, PREDICTIONS } from '../../data/structuring/adviceCues'
 import { CRITICISM, MILD_CRITICISM, NEEDS } from '../../data/structuring/criticismCues'
 import { SECTION_MENTIONS } from '../../data/structuring/headings'
 import {
   BACKGROUND_MARKERS,
+  EXCLUSIONS,
   NEGATORS,
   NEUTRAL_PHRASES,
   RESOLVERS,
@@ -17,7 +18,8 @@ const PHRASES_BY_CUE = {
   growthAreasMention: SECTION_MENTIONS.growthAreas,
   nextStepsMention: SECTION_MENTIONS.nextSteps,
   negator: NEGATORS,
-  exclusion: ['without'],
+  exclusion: EXCLUSIONS,
+  prediction: PREDICTIONS,
   resolver: RESOLVERS,
   background: BACKGROUND_MARKERS,
   criticism: CRITICISM,

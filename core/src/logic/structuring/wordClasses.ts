@@ -80,7 +80,8 @@ export function isFiniteVerb(tokens: readonly Token[], index: number): boolean {
     return isVerb(token) || hasSuffix(token, 'ed')
   }
   if (isWordIn(previous, DETERMINERS, PREPOSITIONS) && previous?.word !== 'this') return false
-  if (isWordIn(token, PREPOSITIONS) || isAdverb(token)) return false
+  if (isWordIn(token, PREPOSITIONS) || isAdverb(token) || isFormIn(previous, LINKING_VERBS))
+    return false
   if (isWordIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)) return hasSuffix(previous, 's')
   return isFormIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS) || hasSuffix(token, 'ed')
 }

@@ -24,3 +24,15 @@ export class FileTooLargeError extends Error {
     super(`File size ${byteCount} exceeds maxByteCount ${maxByteCount}`)
   }
 }
+
+export class EmptyFeedbackError extends Error {
+  constructor(noteId: string) {
+    super(`Note ${noteId} cannot be final: all of its feedback sections are blank`)
+  }
+}
+
+export class NewerFormatError extends Error {
+  constructor(version: number, supportedVersion: number) {
+    super(`Format version ${version} is newer than the supported version ${supportedVersion}`)
+  }
+}

@@ -38,6 +38,8 @@ export const noteSchema = z.object({
   content: noteContentSchema,
   /** Edits to a final note, held apart from `content` until the teacher saves them. */
   unsavedContent: noteContentSchema.optional(),
+  /** On the draft of a group note: the other students, who each get a copy once it is final. */
+  recipientIds: z.array(idSchema).optional(),
   nextStepMetAt: timestampSchema.optional(),
   /** The note's own link, once the teacher has created one. */
   share: shareSchema.optional(),

@@ -6,6 +6,7 @@ import type { Phrase } from './phrase'
 import type { SchoolClass } from './schoolClass'
 import { DEFAULT_SETTINGS, type Settings } from './settings'
 import type { Student } from './student'
+import type { UnreadableValue } from './unreadableValue'
 
 /** Everything on the device except audio. Immutable: an unchanged record keeps its identity. */
 export interface Notebook {
@@ -18,6 +19,9 @@ export interface Notebook {
   readonly settings: Settings
   readonly entitlement: Entitlement
   readonly batch?: Batch
+  /** Audio files that no note references any more and that are still to be deleted. */
+  readonly discardedAudioFiles: readonly string[]
+  readonly unreadableValues: readonly UnreadableValue[]
 }
 
 export const EMPTY_NOTEBOOK: Notebook = {
@@ -28,4 +32,6 @@ export const EMPTY_NOTEBOOK: Notebook = {
   phrases: [],
   settings: DEFAULT_SETTINGS,
   entitlement: FREE_ENTITLEMENT,
+  discardedAudioFiles: [],
+  unreadableValues: [],
 }

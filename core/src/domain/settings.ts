@@ -14,6 +14,8 @@ export const settingsSchema = z.object({
   /** Absent until the teacher overrides the region's paper size. */
   paperSize: z.enum(PAPER_SIZES).optional(),
   reportCharacterLimit: z.int().positive(),
+  /** Generated for the first backup and reused, so that one code opens every backup. */
+  recoveryCode: z.string().optional(),
   lastBackupAt: timestampSchema.optional(),
 })
 

@@ -10,11 +10,13 @@ export function findCurrentStepNote(notes: readonly Note[]): Note | undefined {
   return latest?.nextStepMetAt === undefined ? latest : undefined
 }
 
-/** The last note with a next step, met or not, that precedes `note`. `notes` are newest first. */
+/** The same student's last next step before `note`, met or not. `notes` are newest first. */
 export function findPreviousStepNote(notes: readonly Note[], note: Note): Note | undefined {
   return notes.find(
     (candidate) =>
-      candidate.id !== note.id && candidate.createdAt <= note.createdAt && hasNextStep(candidate),
+      candidate.studentId === note.studentId &&
+      candidate.createdAt < note.createdAt &&
+      hasNextStep(candidate),
   )
 }
 

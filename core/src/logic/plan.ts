@@ -2,6 +2,7 @@ import { minBy } from 'es-toolkit'
 import { type PlanLimit, PlanLimitError, type ProFeature } from '../domain/errors'
 import { FREE_PLAN_LIMITS } from '../domain/limits'
 import type { Notebook } from '../domain/notebook'
+import { getById } from './records'
 
 /** Every operation that a plan can refuse. Archiving, deleting and revoking are always allowed. */
 export type PlanOperation =
@@ -43,4 +44,9 @@ export function findPlanLimit(
 export function assertPlanAllows(notebook: Notebook, operation: PlanOperation, now: number): void {
   const limit = findPlanLimit(notebook, operation, now)
   if (limit) throw new PlanLimitError(limit)
+}
+
+export function assertStudentEditable(notebook: Notebook, studentId: string, now: number): void {
+  const { classId } = getById(notebook.students, studentId)
+  assertPlanAllows(notebook, { type: 'editClass', classId }, now)
 }

@@ -6,6 +6,7 @@ import type { SchoolClass } from '../domain/schoolClass'
 import type { Student } from '../domain/student'
 import { memoizeByReference } from './memoizeByReference'
 import { compareNames, compareText } from './names'
+import { findById } from './records'
 
 const groupNotesByStudent = memoizeByReference((notes: readonly Note[]) => {
   const groups = new Map<string, Note[]>()
@@ -48,4 +49,30 @@ export function listFinalNotes(notebook: Notebook, studentId: string): Note[] {
 
 export function getExportLanguage(notebook: Notebook, student: Student): Language {
   return student.language ?? notebook.settings.exportLanguage
+}
+
+/** The active class of the newest note, or else the first active class. */
+export function findLastUsedClass(notebook: Notebook): SchoolClass | undefined {
+  const activeClasses = listActiveClasses(notebook)
+  const lastStudent = findById(notebook.students, notebook.notes[0]?.studentId)
+  return findById(activeClasses, lastStudent?.classId) ?? activeClasses[0]
+}
+
+/** The student's newest final note on the assignment, or else their newest draft on it. */
+export function findAssignmentNote(
+  notebook: Notebook,
+  studentId: string,
+  assignmentId: string,
+): Note | undefined {
+  const notes = listNotes(notebook, studentId).filter(
+    (note) => note.content.assignmentId === assignmentId,
+  )
+  return notes.find((note) => note.status === 'final') ?? notes[0]
+}
+
+/** Newest first. */
+export function listArchivedClasses(notebook: Notebook): SchoolClass[] {
+  return notebook.classes
+    .filter((schoolClass) => schoolClass.isArchived)
+    .sort((left, right) => right.createdAt - left.createdAt)
 }

@@ -1,0 +1,45 @@
+import { attemptAsync, difference, union } from 'es-toolkit'
+import type { Notebook } from '../domain/notebook'
+import type { AudioStore } from '../ports/files'
+import type { NotebookChange, NotebookStore } from '../ports/notebookStore'
+
+interface AudioContext {
+  store: NotebookStore
+  audioStore: AudioStore
+}
+
+function listAudioFiles({ notes }: Notebook): string[] {
+  return notes
+    .flatMap((note) => note.content.recordings.concat(note.unsavedContent?.recordings ?? []))
+    .map(({ fileName }) => fileName)
+}
+
+/** A file that cannot be deleted stays in `discardedAudioFiles` and is retried on the next call. */
+export async function deleteDiscardedAudio({ store, audioStore }: AudioContext): Promise<void> {
+  const deletedFiles: string[] = []
+  for (const fileName of store.getNotebook().discardedAudioFiles) {
+    const [error] = await attemptAsync(() => audioStore.deleteRecording(fileName))
+    if (error === null) deletedFiles.push(fileName)
+  }
+  if (deletedFiles.length === 0) return
+  store.update((notebook) => ({
+    ...notebook,
+    discardedAudioFiles: difference(notebook.discardedAudioFiles, deletedFiles),
+  }))
+}
+
+/**
+ * Commits `change`, then deletes the audio that it left unreferenced. The file names are part of
+ * the commit, so that the next start completes an interrupted deletion.
+ */
+export async function commitWithAudioCleanup(
+  context: AudioContext,
+  change: NotebookChange,
+): Promise<void> {
+  await context.store.commit((previous) => {
+    const next = change(previous)
+    const unreferencedFiles = difference(listAudioFiles(previous), listAudioFiles(next))
+    return { ...next, discardedAudioFiles: union(previous.discardedAudioFiles, unreferencedFiles) }
+  })
+  await deleteDiscardedAudio(context)
+}

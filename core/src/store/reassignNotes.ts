@@ -1,0 +1,78 @@
+import type { Note, NoteContent } from '../domain/note'
+import type { Notebook } from '../domain/notebook'
+import { mapSections } from '../domain/sections'
+import type { Student } from '../domain/student'
+import { splitAtName } from '../logic/nameMentions'
+import { assertStudentEditable } from '../logic/plan'
+import { findById, getById, updateById } from '../logic/records'
+import { selectClosing } from '../logic/structuring/selectClosing'
+import { insertNote } from './notes'
+
+/** Replaces the name of `source` with that of `target` in all text. */
+function readdressContent(content: NoteContent, source: Student, target: Student): NoteContent {
+  const replaceName = (text: string) => splitAtName(text, source).join(target.firstName)
+  return {
+    ...content,
+    assignmentId: source.classId === target.classId ? content.assignmentId : undefined,
+    transcript: replaceName(content.transcript),
+    structuredTranscript: content.structuredTranscript && replaceName(content.structuredTranscript),
+    sections: mapSections((key) => replaceName(content.sections[key])),
+  }
+}
+
+interface NoteMove {
+  noteId: string
+  studentId: string
+  /** Given to the batch step that reserved `noteId`, if any, so that the step starts afresh. */
+  replacementNoteId: string
+}
+
+/** Drops the note's link, which the first student's family may hold. Revoke it beforehand. */
+export function moveNote(
+  notebook: Notebook,
+  { noteId, studentId, replacementNoteId }: NoteMove,
+  now: number,
+): Notebook {
+  assertStudentEditable(notebook, studentId, now)
+  const target = getById(notebook.students, studentId)
+  const notes = updateById(notebook.notes, noteId, (note) => {
+    const source = getById(notebook.students, note.studentId)
+    return {
+      ...note,
+      studentId,
+      content: readdressContent(note.content, source, target),
+      unsavedContent: note.unsavedContent && readdressContent(note.unsavedContent, source, target),
+      share: undefined,
+      updatedAt: now,
+    }
+  })
+  const batch = notebook.batch && {
+    ...notebook.batch,
+    steps: notebook.batch.steps.map((step) =>
+      step.noteId === noteId ? { ...step, noteId: replacementNoteId } : step,
+    ),
+  }
+  return { ...notebook, notes, batch }
+}
+
+function fillClosing(note: Note, { firstName }: Student): Note {
+  const { sections, tone } = note.content
+  const closing = sections.closing.trim() || selectClosing({ tone, firstName, seed: note.id })
+  return { ...note, content: { ...note.content, sections: { ...sections, closing } } }
+}
+
+/** Gives each recipient of a final group note a copy in their own name, without the audio. */
+export function distributeGroupNote(notebook: Notebook, noteId: string): Notebook {
+  const { recipientIds, ...original } = getById(notebook.notes, noteId)
+  if (!recipientIds) return notebook
+
+  const source = getById(notebook.students, original.studentId)
+  const copies = recipientIds.flatMap((studentId, index) => {
+    const target = findById(notebook.students, studentId)
+    if (!target || target === source) return []
+    const content = { ...readdressContent(original.content, source, target), recordings: [] }
+    return fillClosing({ ...original, id: `${noteId}-${index + 1}`, studentId, content }, target)
+  })
+  const notes = updateById(notebook.notes, noteId, () => fillClosing(original, source))
+  return copies.reduce(insertNote, { ...notebook, notes })
+}

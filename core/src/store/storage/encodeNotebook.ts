@@ -1,0 +1,67 @@
+import { millisecondsInDay } from 'date-fns/constants'
+import { groupBy } from 'es-toolkit'
+import type { Note } from '../../domain/note'
+import type { Notebook } from '../../domain/notebook'
+import { memoizeByReference } from '../../logic/memoizeByReference'
+import { encodeRecords } from './envelope'
+import type { ValueChanges } from './valueStore'
+
+type Partition = [key: string, records: readonly unknown[]]
+
+function partitionRecords<Item>(
+  collection: keyof Notebook,
+  records: readonly Item[],
+  getSuffix: (record: Item) => string | number,
+): Partition[] {
+  return Object.entries(groupBy(records, getSuffix)).map(([suffix, group]) => [
+    `${collection}/${suffix}`,
+    group,
+  ])
+}
+
+const partitionNotes = memoizeByReference((notes: readonly Note[]) =>
+  partitionRecords('notes', notes, (note) => Math.floor(note.createdAt / millisecondsInDay)),
+)
+
+/** Assigns each record to its storage key. */
+const partitionNotebook = memoizeByReference(
+  (notebook: Notebook) =>
+    new Map<string, readonly unknown[]>([
+      ['classes', notebook.classes],
+      ...partitionRecords('students', notebook.students, ({ classId }) => classId),
+      ...partitionRecords('assignments', notebook.assignments, ({ classId }) => classId),
+      ...partitionNotes(notebook.notes),
+      ['phrases', notebook.phrases],
+      ['settings', [notebook.settings]],
+      ['entitlement', [notebook.entitlement]],
+      ['batch', notebook.batch ? [notebook.batch] : []],
+      ['discardedAudioFiles', notebook.discardedAudioFiles],
+      ...partitionRecords('unreadableValues', notebook.unreadableValues, ({ id }) => id),
+    ]),
+)
+
+function hasSameRecords(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return left.length === right.length && left.every((record, index) => record === right[index])
+}
+
+/** Encodes the values that differ between `previous` and `next`, plus those of `forcedKeys`. */
+export function encodeChanges(
+  previous: Notebook,
+  next: Notebook,
+  forcedKeys: ReadonlySet<string>,
+): ValueChanges {
+  const previousPartitions = partitionNotebook(previous)
+  const nextPartitions = partitionNotebook(next)
+  const changes = new Map<string, string | undefined>()
+  for (const key of new Set([
+    ...previousPartitions.keys(),
+    ...nextPartitions.keys(),
+    ...forcedKeys,
+  ])) {
+    const records = nextPartitions.get(key) ?? []
+    if (forcedKeys.has(key) || !hasSameRecords(previousPartitions.get(key) ?? [], records)) {
+      changes.set(key, records.length > 0 ? encodeRecords(records) : undefined)
+    }
+  }
+  return changes
+}

@@ -1,0 +1,98 @@
+import { delay } from 'es-toolkit'
+import { createTaskQueue } from '../logic/createTaskQueue'
+import type { Microphone } from '../ports/microphone'
+import type { StateContainer } from '../ports/stateContainer'
+import type { Dictation } from './createDictation'
+
+export const MAX_RECORDING_MS = 5 * 60_000
+/** A shorter take holds no word, and Android cannot finalize its file. */
+const MIN_RECORDING_MS = 500
+const POLL_INTERVAL_MS = 100
+
+export interface RecorderState {
+  phase: 'idle' | 'starting' | 'recording'
+  durationMs: number
+  level: number
+  /** Why the last attempt produced no recording. */
+  failure?: 'permissionDenied' | 'tooShort' | 'deviceError'
+}
+
+export const IDLE_RECORDER_STATE: RecorderState = {
+  phase: 'idle',
+  durationMs: 0,
+  level: 0,
+  failure: undefined,
+}
+
+export interface Recorder {
+  startRecording: (noteId: string) => void
+  /** Resolves once every take started so far is saved with its note. Never rejects. */
+  stopRecording: () => Promise<void>
+  clearFailure: () => void
+}
+
+export function createRecorder(
+  microphone: Microphone,
+  addRecording: Dictation['addRecording'],
+  state: StateContainer<RecorderState>,
+): Recorder {
+  const enqueueTake = createTaskQueue()
+  let currentTake = { isStopRequested: true }
+  let lastTakeSaved = Promise.resolve()
+
+  /** Also ends at the time limit, or when the system interrupts. Returns the duration. */
+  async function recordUntil(isStopRequested: () => boolean): Promise<number> {
+    microphone.record()
+    state.setState({ phase: 'recording' })
+    let durationMs = 0
+    while (!isStopRequested() && durationMs < MAX_RECORDING_MS) {
+      await delay(POLL_INTERVAL_MS)
+      const status = microphone.getStatus()
+      durationMs = Math.max(durationMs, status.durationMs)
+      if (!status.isRecording && durationMs > 0) break
+      state.setState({ durationMs, level: status.level })
+    }
+    return durationMs
+  }
+
+  async function recordTake(
+    noteId: string,
+    isStopRequested: () => boolean,
+  ): Promise<RecorderState['failure']> {
+    if (!(await microphone.requestPermission())) return 'permissionDenied'
+    if (isStopRequested()) return undefined
+    await microphone.prepare()
+    // iOS ignores a stop that arrives during `prepare`, so the request is checked again here.
+    const durationMs = isStopRequested() ? 0 : await recordUntil(isStopRequested)
+    const uri = await microphone.stop()
+    if (durationMs < MIN_RECORDING_MS) return 'tooShort'
+    if (uri === undefined) return 'deviceError'
+    await addRecording(noteId, { uri, durationMs })
+    return undefined
+  }
+
+  function startRecording(noteId: string) {
+    if (state.getState().phase !== 'idle') return
+    const take = { isStopRequested: false }
+    currentTake = take
+    state.setState({ ...IDLE_RECORDER_STATE, phase: 'starting' })
+    lastTakeSaved = enqueueTake(async () => {
+      const failure = await recordTake(noteId, () => take.isStopRequested).catch(
+        () => 'deviceError' as const,
+      )
+      if (currentTake === take) state.setState({ ...IDLE_RECORDER_STATE, failure })
+    })
+  }
+
+  function stopRecording() {
+    currentTake.isStopRequested = true
+    state.setState({ phase: 'idle' })
+    return lastTakeSaved
+  }
+
+  return {
+    startRecording,
+    stopRecording,
+    clearFailure: () => state.setState({ failure: undefined }),
+  }
+}

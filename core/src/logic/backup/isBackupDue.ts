@@ -1,0 +1,9 @@
+import { subMonths } from 'date-fns/subMonths'
+import type { Notebook } from '../../domain/notebook'
+
+/** Whether a note has gone without a backup for more than a month. */
+export function isBackupDue({ notes, settings }: Notebook, now: number): boolean {
+  const lastBackupAt = settings.lastBackupAt ?? 0
+  const threshold = subMonths(now, 1).getTime()
+  return notes.some(({ updatedAt }) => updatedAt > lastBackupAt && updatedAt < threshold)
+}

@@ -25,11 +25,12 @@ export const ADVICE = parsePhrases(`
   goal|target|aim for, your|his|her|their goal|target is, we will, we'll, i'll, i will,
   we're going to, we are going to, be important|essential|vital|crucial that|to|for, make sure,
   be sure to, don't forget, have a go at, get into the habit, the way to go, way forward,
-  the key is, the trick is, it's time to, ready to move, the next thing|stage,
+  it's time to, ready to move, the next thing|stage,
   idea|option|thing|step|strategy|approach|exercise|target|goal would|might|could be, good idea to,
   i'm going to, i am going to, it may help, it helps to, the best way|thing to, one way to,
   thing to try|do, something to try|consider|think, i'd start|try|go|focus|spend|look|add|cut|use,
-  he's|she's|you're to, needs now to, now need, advice be, tip be
+  he's|she's|you're to, needs now to, now need, advice be, tip be, the key|trick is to,
+  can improve|strengthen|boost|raise his|her|their|your|this|it
 `)
 
 /** Wording that leans to advice: a time to act, or a predicted result. */

@@ -86,7 +86,16 @@ export const CRITICISM = [
   left to be desired, to be desired, not quite there, have liked|preferred, gone down, drop to|from,
   was looking for, only thing|criticism|niggle|quibble, out by, the weak, more to do,
   leaves|left early|questions, in a hurry, race|raced|races through, speed through,
-  reason for concern, very little, unfamiliar with
+  reason for concern, very little, unfamiliar with, when|than he|she|you|they|it should,
+  the|my|your|his|her only, in need of, ability|potential to do better|more, can|could do better,
+  had hoped|expected, find it a, area where|that, only when|if|with|after,
+  quite a few mistakes|errors,
+  could participate|contribute|work|try|listen|concentrate more|harder|better,
+  more effort|care|attention|work be, greater effort|care|attention be, no effort,
+  attention seeking, seek attention, not up to, behind in|with|on, be behind, not as,
+  struggles|struggled when, easily led|upset|discouraged|influenced, slow start|progress|pace,
+  low score|grade|mark|test|quiz, late assignment|work|homework|submission, in late,
+  with considerable|significant|much|constant|frequent support|help|assistance|guidance
 `),
 ]
 
@@ -95,22 +104,24 @@ export const MILD_CRITICISM = [
   ...parseWords(`
   hard harder difficult tricky tough challenging problem issue gap late slow low short brief thin
   flat narrow basic generic predictable descriptive informal casual loose stiff rough faint muddy
-  blank empty quiet loud noisy shy passive stuck behind backwards reverse upset tired bored variable
-  varies mixed odd random heavy only still sometimes occasionally somewhat slightly rather instead
-  lose drop slip dip decline fade drag guess copied copies repeats chat chatting shout grab snatch
-  argues pushes pushed hitting crash freeze collapse wobble blur flinch affect incident detention
-  reminders prompting jumps switches stops hardest tiny forced slower cries cried tears fight kick
-  poke throws threw vaguely assume dominate merely partial partly loosely dense lengthy cramp rigid
-  limp crack leak stall rattle squeak bleed spill broke broken delay doubt fear excuse blame phone
+  blank empty quiet loud noisy shy passive stuck behind reverse upset tired bored variable varies
+  mixed odd random heavy still sometimes occasionally somewhat slightly rather instead lose drop
+  slip dip decline fade drag guess copied copies repeats chat chatting shout grab snatch argues
+  pushes pushed hitting crash freeze collapse wobble blur flinch affect incident detention reminders
+  prompting jumps switches stops hardest tiny forced slower cries cried tears fight kick poke throws
+  threw vaguely assume dominate merely partial partly loosely dense lengthy cramp rigid limp crack
+  leak stall rattle squeak bleed spill broke broken delay doubt fear excuse blame phone negative
+  dispute conflict anecdotal fragment assertion generalisation colloquial slang jargon tangent
+  supervised supervision encouragement redirection drown overpower obscure restrict prevent limits
+  hurry coast sleepy apparently supposedly doodle giggle whisper chatter socialise interruption
 `),
   ...parsePhrases(`
   a little, a touch, the same, kind|sort of, with support|help|assistance|guidance,
-  with adult|teacher|some|extra support|help|assistance|guidance, talk over|during|while|when,
-  reads like a, where is|are|was|were, where's, what happened, half the|of,
-  on the short|slow|thin side,
+  with adult|teacher|some|extra support|help|assistance|guidance, reads like a,
+  where is|are|was|were, where's, what happened, half the|of, on the short|slow|thin side,
   keeps|kept|keep forgetting|changing|switching|losing|dropping|talking|getting|leaving|stopping,
   come in early, quite|very|rather|pretty long|fast|small|general|broad|simple|similar|dark,
-  speed up, much more
+  speed up, much more, talk over|during|while
 `),
 ]
 
@@ -122,5 +133,5 @@ export const NEEDS = parsePhrases(`
 /** The mild criticism whose negation is praise: "no problems", but not "no short quotations". */
 export const REVERSIBLE_FAULTS = parseWords(`
   problem issue gap late shy stuck upset lose drop slip guess shout argues wobble incident detention
-  reminders prompting crash reverse cries tears fight copies chat freeze
+  reminders prompting crash reverse cries tears fight copies chat freeze fear
 `)

@@ -5,6 +5,8 @@ export const DETERMINERS = parseWords(`
   several few no another half one two three four five six ten
 `)
 
+export const DEFINITE_DETERMINERS = parseWords('the your his her their')
+
 /** Words that typically open the object of an imperative. */
 export const OBJECT_OPENERS = parseWords(`
   the your each every these those them yourself
@@ -29,8 +31,12 @@ export const AUXILIARIES = parseWords(`
 
 export const PREPOSITIONS = parseWords(`
   of to in on at for with from by about into onto as than like between during without within across
-  towards toward against under per despite through over
+  towards toward against under per despite through over along above below beyond near beside among
+  upon via
 `)
+
+/** These introduce the topic of the work: "an essay on crop failure". */
+export const TOPIC_PREPOSITIONS = parseWords('of on into')
 
 /** Words that complete a phrasal verb. Unlike other prepositions, they can end a clause. */
 export const PARTICLES = parseWords('up out down back off away over through around ahead in')
@@ -55,8 +61,8 @@ export const MEDIAL_ADVERBS = parseWords(`
 
 /** Adverbs that tend to be the last word of a clause. */
 export const FINAL_ADVERBS = parseWords(`
-  well today yesterday tonight tomorrow now again too either yet here throughout overall together
-  aloud first twice though enough anymore instead
+  well today yesterday tonight tomorrow now again either yet here throughout overall together aloud
+  first twice though enough anymore instead
 `)
 
 /** After one of these verbs, an adjective is a judgement of the subject: "the ending is short". */
@@ -92,4 +98,9 @@ export const FOREIGN_FUNCTION_WORDS = parseWords(`
   une est et mais il elle des du pas ne avec dans sur ses au der das und ist nicht aber sie sehr ein
   eine zu mit den dem im auf muss sich seine ele ela uma muito mas com bom os di che molto ma gli
   het een niet maar
+`)
+
+/** Before one of these, "'s" is a verb and not a possessive: "Sam's been". */
+export const WORDS_AFTER_CONTRACTED_VERB = parseWords(`
+  a an the not got been had done made missing always never still really now
 `)

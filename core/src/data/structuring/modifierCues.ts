@@ -7,20 +7,23 @@ export const NEGATORS = parsePhrases(`
 `)
 
 /** Mild negators. What follows them is absent: "without a clear plan". */
-export const EXCLUSIONS = parsePhrases('without, instead of, rather than, at the expense of')
+export const EXCLUSIONS = parsePhrases(`
+  without, instead of, rather than, at the expense of, less, fewer, few, only
+`)
 
 /** Praise before criticism ("fixed the errors"), and nothing on their own. */
 export const RESOLVERS = parsePhrases(`
-  no longer, no more, used to, fewer, less, reduced, free of|from, overcome, fix, corrected,
-  corrects, correcting, self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated,
-  learn from, cope with, deal with, work|push through, sorted out, admit, identifies, identified,
-  zero, checks|checked for
+  no longer, no more, used to, reduced, free of|from, overcome, fix, corrected, corrects,
+  correcting, self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated, learn from,
+  cope with, deal with, work|push through, sorted out, admit, identifies, identified, zero,
+  checks|checked for, checks|checked|edits|proofreads his|her|their|your work|writing for, resist,
+  recover from, bounce back from, minimises|minimised
 `)
 
 /** The rest of the clause is background, so its cues count for less: "calm even when stuck". */
 export const BACKGROUND_MARKERS = parsePhrases(`
   when, whenever, if, despite, in spite of, even though|when|if|with|on|after, before, after, until,
-  so that, about, how, why, who, what
+  so that, about, how, why, who, what, to avoid|prevent|correct|eliminate
 `)
 
 /** Phrases that contain a cue word but carry no judgement. The longest match hides the cue. */
@@ -38,5 +41,8 @@ export const NEUTRAL_PHRASES = parsePhrases(`
   basically, roughly, evening, a little more, slow down|right, step by step, little ones,
   quiet confidence|determination|reading, a little bit of,
   will often|always|happily|usually|readily, would say, must say|admit, will say|admit,
-  i|we could see|hear|tell|feel|picture|follow, you could see|hear|tell|feel, i'll give you that
+  i|we could see|hear|tell|feel|picture|follow, you could see|hear|tell|feel, i'll give you that,
+  a few, less than, one less, last|past|first|next few, in need, if|when|as needed|required,
+  level of difficulty, and weaknesses, negative number|space|sign|integer, conflict resolution,
+  only child, lot|loads|plenty|full|number|couple of
 `)

@@ -73,7 +73,10 @@ export const PRAISE = [
   draw|pull the reader, inside out, down pat, in leaps, gone up, shot up, my favourite|favorite,
   you've got it, hats off, credit for|where, lend a hand, asks|asked questions,
   checks|checked|proofreads his|her|their|your work|answers, a fresh take,
-  full of ideas|life|energy|detail|character
+  full of ideas|life|energy|detail|character, will be missed, will miss him|her|having|teaching|you,
+  i am sure|confident|certain, i'm sure|confident|certain, will do well, will go far, will serve,
+  bright future, ignores|ignored distractions, good luck, best wishes,
+  have a great|wonderful|lovely|good|happy|safe|fantastic summer|holiday|break|weekend
 `),
 ]
 
@@ -98,7 +101,7 @@ export const MILD_PRAISE = [
   genuine loyal modest humour humor variety rapport sportsmanship teamwork independence accept
   respects improvement growth grown increased meaningful constructive productive worthwhile
   beneficial suitable reasonable plausible feasible sustained rounded loves likes interested excited
-  enthused spotted noticed solved
+  enthused spotted noticed solved supports encourages strives retains acknowledges applies
 `),
   ...parsePhrases(`
   on time|task|topic|target, in tune|time|detail|depth, make sense, join in, take part|turns,
@@ -113,5 +116,7 @@ export const MILD_PRAISE = [
 export const FAINT_PRAISE = parseWords(`
   can always show demonstrate display use include explain describe identify apply complete finish
   create build produce label cite quote support link compare analyse evaluate recognise calculate
-  check answer record plan choose select present provide add attempt keep handle lead make give
+  check answer record plan choose select present provide add attempt keep handle lead make give read
+  write count ask draw sing measure predict summarise retell interpret research revise practise
+  follow
 `)

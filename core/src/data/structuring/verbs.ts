@@ -32,16 +32,16 @@ export const NOUN_LIKE_ACTION_VERBS = parseWords('aim complete finish focus set 
 
 /** Verbs that are as often nouns or adjectives: "label the axes", but "label placement". */
 export const AMBIGUOUS_VERBS = parseWords(`
-  act address anchor answer approach attempt back balance blend book break call challenge change
-  chat circle clean close color colour comment contact control copy correct count cover cross design
+  act address anchor answer approach attempt balance blend book break call challenge change chat
+  circle clean close color colour comment contact control copy correct count cover cross design
   double draft drill drop end estimate experiment finalise flip form frame group hand help highlight
-  label lay lead limit line link list log lower map mark match measure mix model name note number
-  open order outline pace pack pair pass pause place plan play plot point pop practice present press
-  print quiz quote record reference research rest return review roll round run scan schedule
-  separate shade sign sketch slow sort sound space state step structure study support switch test
-  tidy tie time trace track train turn type warm work wash drive tuck kick pin paste post search
-  shift slide spread squeeze stagger tap tick tune tweak upload wipe zoom file film chunk cycle dip
-  face grip layer lock merge narrow paint pitch rank rate shape shoot swing tally
+  label lay lead limit line link list log lower map mark match measure mix model name note open
+  order outline pace pack pair pass pause place plan play plot point pop practice present press
+  print quiz quote record reference research rest return review roll run scan schedule separate
+  shade sign sketch slow sort space state step structure study support switch test tidy tie trace
+  track train turn type warm work wash drive tuck kick pin paste post search shift slide spread
+  squeeze stagger tap tick tune tweak upload wipe zoom file film chunk cycle dip face grip layer
+  lock merge narrow paint pitch rank rate shape shoot swing tally
 `)
 
 /** Verbs that describe the student or the work and do not open an instruction. */

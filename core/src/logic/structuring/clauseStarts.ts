@@ -18,7 +18,7 @@ import {
 } from '../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS, NOUN_LIKE_ACTION_VERBS } from '../../data/structuring/verbs'
 import { createPhraseMatcher } from './createPhraseMatcher'
-import type { TaggedToken } from './tagCues'
+import type { TaggedTokens } from './tagCues'
 import { isWordIn } from './tokenize'
 import {
   isAuxiliary,
@@ -29,8 +29,6 @@ import {
   skipAdverbs,
 } from './wordClasses'
 
-type Tokens = readonly TaggedToken[]
-
 const MAX_SUBJECT_LENGTH = 6
 const MAX_INTRODUCTION_COUNT = 4
 const ADVICE_WINDOW_LENGTH = 3
@@ -39,7 +37,7 @@ export const matchIntroduction = createPhraseMatcher(INTRODUCTIONS)
 const matchSuggestionOpener = createPhraseMatcher({ suggestion: SUGGESTION_OPENERS })
 
 /** The index after any joining words and introductory phrases: "and next time, please". */
-export function skipIntroductions(tokens: Tokens, start: number): number {
+export function skipIntroductions(tokens: TaggedTokens, start: number): number {
   let index = start
   for (let count = 0; count < MAX_INTRODUCTION_COUNT; count++) {
     if (isWordIn(tokens[index], CONJUNCTIONS, CONTRAST_WORDS)) index += 1
@@ -49,7 +47,7 @@ export function skipIntroductions(tokens: Tokens, start: number): number {
 }
 
 /** Whether a subject and its verb start at `index`. */
-export function startsStatement(tokens: Tokens, index: number): boolean {
+export function startsStatement(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   if (isWordIn(token, SUBJECT_PRONOUNS) || isPronounWithVerb(token)) return true
   if (isWordIn(token, DETERMINERS) || isContentWord(token)) {
@@ -59,7 +57,7 @@ export function startsStatement(tokens: Tokens, index: number): boolean {
 }
 
 /** The index of the finite verb that follows a noun phrase at `start`. */
-export function findVerbAfterSubject(tokens: Tokens, start: number): number | undefined {
+export function findVerbAfterSubject(tokens: TaggedTokens, start: number): number | undefined {
   for (let index = start + 1; index <= start + MAX_SUBJECT_LENGTH; index++) {
     const token = tokens[index]
     const previous = tokens[index - 1]
@@ -75,14 +73,14 @@ export function findVerbAfterSubject(tokens: Tokens, start: number): number | un
 }
 
 /** Whether a phrase such as "try", "let's" or "how about" starts at `index`, uninflected. */
-export function startsSuggestion(tokens: Tokens, index: number): boolean {
+export function startsSuggestion(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const isInflectedVerb = isVerb(token) && !isWordIn(token, ACTION_VERBS) && token?.word !== "let's"
   return !isInflectedVerb && matchSuggestionOpener(tokens, index) !== undefined
 }
 
 /** Whether an imperative or a suggestion starts at `index`, given that a clause starts there. */
-export function startsInstruction(tokens: Tokens, index: number): boolean {
+export function startsInstruction(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const next = tokens[index + 1]
   if (!token || token.cue === 'praise') return false
@@ -99,14 +97,14 @@ export function startsInstruction(tokens: Tokens, index: number): boolean {
 }
 
 /** An uninflected, unknown word before an object is taken for a verb: "sand the edges". */
-function isUnlistedImperative(tokens: Tokens, index: number): boolean {
+function isUnlistedImperative(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   if (!token || token.cue || !isContentWord(token) || token.forms.length > 1) return false
   return isWordIn(tokens[index + 1], OBJECT_OPENERS) && !startsStatement(tokens, index + 1)
 }
 
 /** Whether a judgement without a verb starts at `start`: "really lovely colours". */
-export function startsFragment(tokens: Tokens, start: number): boolean {
+export function startsFragment(tokens: TaggedTokens, start: number): boolean {
   const index = isWordIn(tokens[start], DEGREE_ADVERBS) ? start + 1 : start
   const next = tokens[index + 1]
   if (tokens[index]?.word === 'well') return next?.word === 'done'
@@ -114,7 +112,7 @@ export function startsFragment(tokens: Tokens, start: number): boolean {
 }
 
 /** Whether an instruction, or a statement such as "she should", follows any introductions. */
-export function startsAdvice(tokens: Tokens, start: number): boolean {
+export function startsAdvice(tokens: TaggedTokens, start: number): boolean {
   const index = skipIntroductions(tokens, start)
   if (startsSuggestion(tokens, start) || startsInstruction(tokens, index)) return true
 

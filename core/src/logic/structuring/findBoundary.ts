@@ -4,6 +4,7 @@ import {
   PREPOSITIONS,
 } from '../../data/structuring/functionWords'
 import {
+  matchIntroduction,
   skipIntroductions,
   startsAdvice,
   startsFragment,
@@ -12,11 +13,9 @@ import {
   startsSuggestion,
 } from './clauseStarts'
 import { canEndClause, startsEvidentClause, startsRunOnClause } from './startsRunOnClause'
-import type { TaggedToken } from './tagCues'
+import { isJudgement, type TaggedTokens } from './tagCues'
 import { isWordIn } from './tokenize'
 import { isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
-
-type Tokens = readonly TaggedToken[]
 
 /** The number of tokens after a comma in which a judgement makes them a clause. */
 const FRAGMENT_WINDOW_LENGTH = 5
@@ -36,7 +35,11 @@ export interface OpenClause {
 }
 
 /** The link to a clause that starts at `index`, or `undefined` if `clause` continues there. */
-export function findBoundary(tokens: Tokens, index: number, clause: OpenClause): Link | undefined {
+export function findBoundary(
+  tokens: TaggedTokens,
+  index: number,
+  clause: OpenClause,
+): Link | undefined {
   const token = tokens[index]
   if (!token || token.isCueContinuation || !clause.isComplete) return undefined
   if (isWordIn(token, CONTRAST_WORDS)) {
@@ -49,12 +52,18 @@ export function findBoundary(tokens: Tokens, index: number, clause: OpenClause):
   if (clause.isPunctuated) return startsEvidentClause(tokens, index) ? 'continuation' : undefined
   if (startsRunOnClause(tokens, index)) return 'independent'
 
-  const followsNoun = canEndClause(tokens, index - 1) && !isFiniteVerb(tokens, index - 1)
-  const isObject = clause.isAdvice || (clause.hasBaseVerb && isVerb(tokens[index - 1]))
-  return followsNoun && !isObject && startsFragment(tokens, index) ? 'coordination' : undefined
+  if (clause.isAdvice || !canEndClause(tokens, index - 1)) return undefined
+  // "Next time" and the like can end advice, but after anything else they begin it.
+  if (token.cue === 'advice' && matchIntroduction(tokens, index)) {
+    return skipIntroductions(tokens, index) < tokens.length ? 'independent' : undefined
+  }
+
+  const isObject =
+    isFiniteVerb(tokens, index - 1) || (clause.hasBaseVerb && isVerb(tokens[index - 1]))
+  return !isObject && startsFragment(tokens, index) ? 'coordination' : undefined
 }
 
-function startsContrast(tokens: Tokens, index: number, clause: OpenClause): boolean {
+function startsContrast(tokens: TaggedTokens, index: number, clause: OpenClause): boolean {
   const word = tokens[index]?.word
   if (index === tokens.length - 1) return false
   // Without a pause before them, these two usually end a clause: "not there yet", "good though".
@@ -64,7 +73,7 @@ function startsContrast(tokens: Tokens, index: number, clause: OpenClause): bool
   return !clause.isAdvice || startsStatement(tokens, skipIntroductions(tokens, index))
 }
 
-function startsCoordinatedClause(tokens: Tokens, start: number, clause: OpenClause): boolean {
+function startsCoordinatedClause(tokens: TaggedTokens, start: number, clause: OpenClause): boolean {
   const index = skipIntroductions(tokens, start)
   const followsPause = tokens[start - 1]?.hasPause === true
   const hasIntroduction = index > start + (tokens[start]?.word === 'and' ? 1 : 0)
@@ -75,15 +84,14 @@ function startsCoordinatedClause(tokens: Tokens, start: number, clause: OpenClau
   if (startsStatement(tokens, index) || startsAdvice(tokens, start)) return true
   if (clause.isAdvice) return false
   if (isFiniteVerb(tokens, skipAdverbs(tokens, index - 1, 1))) return true
-  return followsPause && !isWordIn(tokens[index], PREPOSITIONS) && hasJudgementAhead(tokens, index)
+
+  const isAdjectiveList =
+    ['a', 'an'].includes(tokens[skipAdverbs(tokens, start - 1, -1)]?.word ?? '') &&
+    tokens[start - 1]?.cue !== undefined
+  return followsPause && !isAdjectiveList && hasJudgementAhead(tokens, index)
 }
 
-function hasJudgementAhead(tokens: Tokens, index: number): boolean {
-  if (isWordIn(tokens[index], DEPENDENT_OPENERS)) return false
+function hasJudgementAhead(tokens: TaggedTokens, index: number): boolean {
+  if (isWordIn(tokens[index], DEPENDENT_OPENERS, PREPOSITIONS)) return false
   return tokens.slice(index, index + FRAGMENT_WINDOW_LENGTH).some(isJudgement)
-}
-
-export function isJudgement(token: TaggedToken | undefined): boolean {
-  const cue = token?.cue
-  return cue === 'praise' || cue === 'criticism' || cue === 'need' || cue === 'negator'
 }

@@ -1,14 +1,15 @@
-import { REVERSIBLE_FAULTS } from '../../data/structuring/criticismCues'
-import { LIGHT_VERBS } from '../../data/structuring/verbs'
+import {
+  DEFINITE_DETERMINERS,
+  DEPENDENT_OPENERS,
+  PREPOSITIONS,
+} from '../../data/structuring/functionWords'
 import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../domain/sections'
 import { skipIntroductions, startsInstruction, startsStatement } from './clauseStarts'
-import { isJudgement } from './findBoundary'
-import type { Cue, TaggedToken } from './tagCues'
-import { isFormIn, isWordIn } from './tokenize'
-import { isContentWord, isFiniteVerb, isPredicative, isVerb, isAdverb } from './wordClasses'
-import { DEPENDENT_OPENERS, PREPOSITIONS, CONJUNCTIONS } from '../../data/structuring/functionWords'
+import { resolveCues } from './resolveCues'
+import { type Cue, isJudgement, type TaggedTokens } from './tagCues'
+import { isWordIn } from './tokenize'
+import { isFiniteVerb } from './wordClasses'
 
-type Tokens = readonly TaggedToken[]
 export type Scores = Record<FeedbackSectionKey, number>
 
 /**
@@ -36,45 +37,35 @@ const SCORES_BY_CUE: Partial<Record<Cue, Partial<Scores>>> = {
 /** A statement with no cue is more often an unlisted fault than unlisted praise or advice. */
 const STATEMENT_SCORES: Scores = { strengths: 0, growthAreas: 0.2, nextSteps: -0.5 }
 const FRAGMENT_SCORES: Scores = { strengths: 0, growthAreas: 0, nextSteps: 0 }
-type CueOverrides = Partial<Record<Cue, Cue>>
-
-/** How a cue changes the meaning of the cues after it in the clause. */
-const OVERRIDES_BY_CUE: Partial<Record<Cue, CueOverrides>> = {
-  exclusion: { praise: 'criticism', mildPraise: 'criticism' },
-  prediction: { praise: 'advice', mildPraise: 'advice' },
-  negator: {},
-}
-const REVERSING_CUES: readonly Cue[] = ['negator', 'exclusion', 'resolver']
-const OVERRIDES_AFTER_REVERSAL: CueOverrides = {
-  criticism: 'neutral',
-  mildCriticism: 'neutral',
-  need: 'neutral',
-}
 const BACKGROUND_FACTOR = 0.3
-/** The most tokens between a negator and the criticism that it reverses. */
-const MAX_NEGATION_GAP = 4
+/** The tokens that a background marker covers. Unpunctuated speech does not mark its end. */
+const BACKGROUND_LENGTH = 8
 
-export function scoreClause(tokens: Tokens): Scores {
+export function scoreClause(tokens: TaggedTokens): Scores {
   const scores = { ...(isStatement(tokens) ? STATEMENT_SCORES : FRAGMENT_SCORES) }
-  let factor = 1
+  let backgroundEnd = 0
   for (const [index, cue] of resolveCues(tokens).entries()) {
+    const factor = index < backgroundEnd ? BACKGROUND_FACTOR : 1
     const cueScores = cue && SCORES_BY_CUE[cue]
     for (const section of FEEDBACK_SECTION_KEYS) {
       const score = cueScores?.[section]
       if (score) scores[section] = Math.max(scores[section], score * factor)
     }
-    if (cue === 'background' && index > 0) factor = BACKGROUND_FACTOR
-    if (tokens[index]?.hasPause) factor = 1
+    if (cue === 'background' && index > 0) backgroundEnd = index + BACKGROUND_LENGTH
+    if (tokens[index]?.hasPause) backgroundEnd = 0
   }
   return hasInstruction(tokens) ? { ...scores, ...SCORES_BY_CUE.advice } : scores
 }
 
-export function isStatement(tokens: Tokens): boolean {
-  return startsStatement(tokens, skipIntroductions(tokens, 0))
+export function isStatement(tokens: TaggedTokens): boolean {
+  const head = skipIntroductions(tokens, 0)
+  return (
+    startsStatement(tokens, head) || (head === 0 && isWordIn(tokens[head], DEFINITE_DETERMINERS))
+  )
 }
 
 /** Finds an imperative at the start, or after an opening phrase: "Before you start, plan it". */
-function hasInstruction(tokens: Tokens): boolean {
+function hasInstruction(tokens: TaggedTokens): boolean {
   const head = skipIntroductions(tokens, 0)
   if (startsInstruction(tokens, head)) return true
 
@@ -85,48 +76,4 @@ function hasInstruction(tokens: Tokens): boolean {
       .slice(0, openingEnd)
       .some((token, index) => isJudgement(token) || isFiniteVerb(tokens, index))
   return !isOpeningComplete && startsInstruction(tokens, skipIntroductions(tokens, openingEnd))
-}
-
-/** The cue that starts at each token, after negation and position are taken into account. */
-function resolveCues(tokens: Tokens): (Cue | undefined)[] {
-  let overrides: CueOverrides = {}
-  return tokens.map(({ isCueContinuation }, index) => {
-    const cue = isCueContinuation ? undefined : resolveByPosition(tokens, index)
-    if (!cue) return undefined
-    if (REVERSING_CUES.includes(cue) && precedesFault(tokens, index)) {
-      overrides = OVERRIDES_AFTER_REVERSAL
-      return 'praise'
-    }
-    overrides = OVERRIDES_BY_CUE[cue] ?? overrides
-    return overrides[cue] ?? cue
-  })
-}
-
-function resolveByPosition(tokens: Tokens, index: number): Cue | undefined {
-  const token = tokens[index]
-  const next = tokens[index + 1]
-  // "Too" is criticism only before the word that it modifies: "too fast", but "neat too".
-  if (token?.word === 'too' && (token.hasPause || !isGradable(next))) return undefined
-  if (!isPredicative(tokens, index) || isAdverb(token)) return token?.cue
-  if (token?.cue === 'mildPraise') return 'praise'
-  return token?.cue === 'mildCriticism' ? 'criticism' : token?.cue
-}
-
-function isGradable(token: TaggedToken | undefined): boolean {
-  return isContentWord(token) || isAdverb(token) || token?.word === 'many' || token?.word === 'few'
-}
-
-/** True for "not make a single mistake". False for "not check for mistakes". */
-function precedesFault(tokens: Tokens, start: number): boolean {
-  for (let index = start + 1; index <= start + 1 + MAX_NEGATION_GAP; index++) {
-    const token = tokens[index]
-    if (!token || tokens[index - 1]?.hasPause) return false
-    if (token.isCueContinuation) continue
-    if (token.cue === 'criticism' || token.cue === 'need') return true
-    if (token.cue === 'mildCriticism') return isFormIn(token, REVERSIBLE_FAULTS)
-    if (isFormIn(token, LIGHT_VERBS)) continue
-    if (token.cue || isWordIn(token, CONJUNCTIONS, PREPOSITIONS)) return false
-    if (isVerb(token) && !token.word.endsWith('ing')) return false
-  }
-  return false
 }

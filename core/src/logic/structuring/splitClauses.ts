@@ -3,12 +3,10 @@ import { CONCESSION_WORDS, DEPENDENT_OPENERS } from '../../data/structuring/func
 import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../data/structuring/verbs'
 import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } from './clauseStarts'
 import { createPhraseMatcher } from './createPhraseMatcher'
-import { findBoundary, isJudgement, type Link, type OpenClause } from './findBoundary'
-import type { TaggedToken } from './tagCues'
+import { findBoundary, type Link, type OpenClause } from './findBoundary'
+import { isJudgement, type TaggedTokens } from './tagCues'
 import { isWordIn } from './tokenize'
 import { isAuxiliary, isFiniteVerb, skipAdverbs } from './wordClasses'
-
-type Tokens = readonly TaggedToken[]
 
 /** The longest opening clause, such as "When you slow down,", that is searched for its comma. */
 const MAX_DEPENDENT_CLAUSE_LENGTH = 20
@@ -17,7 +15,7 @@ const MAX_PUNCTUATED_PHRASE_LENGTH = 24
 const ASSUMED_COMPLETE_LENGTH = 4
 
 export interface Clause {
-  tokens: Tokens
+  tokens: TaggedTokens
   link: Link
   /** Whether punctuation or a heading ended the text before this clause. */
   isSentenceStart: boolean
@@ -29,7 +27,7 @@ const matchSentenceLink = createPhraseMatcher({
 })
 
 /** Splits a sentence wherever its section could change. Every token is in exactly one clause. */
-export function splitClauses(tokens: Tokens): Clause[] {
+export function splitClauses(tokens: TaggedTokens): Clause[] {
   const clauses: Clause[] = []
   const isPunctuated = hasPunctuation(tokens)
   let start = 0
@@ -44,13 +42,13 @@ export function splitClauses(tokens: Tokens): Clause[] {
 }
 
 /** A final stop alone is not enough: some recognisers add one to a whole unpunctuated take. */
-function hasPunctuation(tokens: Tokens): boolean {
+function hasPunctuation(tokens: TaggedTokens): boolean {
   const phraseCount = tokens.filter(({ hasPause }) => hasPause).length + 1
   const hasFinalStop = /[.!?]/.test(tokens[tokens.length - 1]?.text ?? '')
   return hasFinalStop && tokens.length / phraseCount <= MAX_PUNCTUATED_PHRASE_LENGTH
 }
 
-function getSentenceLink(tokens: Tokens): Link {
+function getSentenceLink(tokens: TaggedTokens): Link {
   const lastWord = tokens[tokens.length - 1]?.word
   if (lastWord === 'though' || lastWord === 'however') return 'contrast'
   if (lastWord === 'too' || lastWord === 'either') return 'continuation'
@@ -58,7 +56,7 @@ function getSentenceLink(tokens: Tokens): Link {
 }
 
 function findNextClause(
-  tokens: Tokens,
+  tokens: TaggedTokens,
   start: number,
   isPunctuated: boolean,
 ): { start: number; link: Link } {
@@ -67,7 +65,11 @@ function findNextClause(
     return { start: commaEnd, link: 'contrast' }
   }
 
-  const isDependent = isWordIn(tokens[skipIntroductions(tokens, start)], DEPENDENT_OPENERS)
+  const isDependent = isWordIn(
+    tokens[skipIntroductions(tokens, start)],
+    DEPENDENT_OPENERS,
+    PREPOSITIONS,
+  )
   const mainStart = isDependent && commaEnd ? commaEnd : start
   const head = skipIntroductions(tokens, mainStart)
   const isInstruction = startsInstruction(tokens, head)
@@ -94,14 +96,14 @@ function findNextClause(
 }
 
 /** The index after the first pause near `start`, if more text follows it. */
-function findCommaEnd(tokens: Tokens, start: number): number | undefined {
+function findCommaEnd(tokens: TaggedTokens, start: number): number | undefined {
   const end = Math.min(start + MAX_DEPENDENT_CLAUSE_LENGTH, tokens.length - 1)
   const offset = tokens.slice(start, end).findIndex(({ hasPause }) => hasPause)
   return offset === -1 ? undefined : start + offset + 1
 }
 
 /** Whether the token at `index` is a base verb after "to", "you" or an auxiliary. */
-function isGovernedBaseVerb(tokens: Tokens, index: number): boolean {
+function isGovernedBaseVerb(tokens: TaggedTokens, index: number): boolean {
   const previous = tokens[skipAdverbs(tokens, index, -1)]
   return (
     isWordIn(tokens[index], ACTION_VERBS, AMBIGUOUS_VERBS) &&

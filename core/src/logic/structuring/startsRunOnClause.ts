@@ -2,6 +2,7 @@ import {
   AMBIGUOUS_PRONOUNS,
   CLAUSE_TAKING_WORDS,
   CONJUNCTIONS,
+  DEFINITE_DETERMINERS,
   DEGREE_ADVERBS,
   DETERMINERS,
   FINAL_ADVERBS,
@@ -27,7 +28,7 @@ import {
   startsStatement,
   startsSuggestion,
 } from './clauseStarts'
-import type { TaggedToken } from './tagCues'
+import type { TaggedTokens } from './tagCues'
 import { isFormIn, isWordIn } from './tokenize'
 import {
   hasSuffix,
@@ -39,13 +40,11 @@ import {
   skipAdverbs,
 } from './wordClasses'
 
-type Tokens = readonly TaggedToken[]
-
 const MAX_GERUND_SUBJECT_LENGTH = 9
 
 /** Whether a clause starts at `index` with no punctuation or conjunction to mark it. */
-export function startsRunOnClause(tokens: Tokens, index: number): boolean {
-  if (!canEndClause(tokens, index - 1)) return false
+export function startsRunOnClause(tokens: TaggedTokens, index: number): boolean {
+  if (index === tokens.length - 1 || !canEndClause(tokens, index - 1)) return false
 
   const introduction = matchIntroduction(tokens, index)
   if (introduction?.label === 'advice') return startsAdvice(tokens, index)
@@ -58,7 +57,7 @@ export function startsRunOnClause(tokens: Tokens, index: number): boolean {
 }
 
 /** A run-on clause that is marked by a capital, a personal subject or a cue for advice or need. */
-export function startsEvidentClause(tokens: Tokens, index: number): boolean {
+export function startsEvidentClause(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const isMarked =
     /^[A-Z][a-z]/.test(token?.text ?? '') ||
@@ -70,7 +69,7 @@ export function startsEvidentClause(tokens: Tokens, index: number): boolean {
 }
 
 /** False for a word that needs a complement, such as "the", "with", "is" or "think". */
-export function canEndClause(tokens: Tokens, index: number): boolean {
+export function canEndClause(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const lastNonAdverb = tokens[skipAdverbs(tokens, index + 1, -1)]
   if (isAuxiliary(lastNonAdverb) || isWordIn(lastNonAdverb, SUBJECT_PRONOUNS, CONJUNCTIONS)) {
@@ -86,7 +85,7 @@ export function canEndClause(tokens: Tokens, index: number): boolean {
   )
 }
 
-function startsRunOnInstruction(tokens: Tokens, index: number): boolean {
+function startsRunOnInstruction(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const next = tokens[index + 1]
   if (!next || followsPossibleSubject(tokens, index)) return false
@@ -95,7 +94,8 @@ function startsRunOnInstruction(tokens: Tokens, index: number): boolean {
   if (isWordIn(token, ACTION_VERBS)) return startsInstruction(tokens, index)
 
   const hasObject = isWordIn(token, AMBIGUOUS_VERBS)
-    ? isWordIn(next, DETERMINERS, OBJECT_PRONOUNS) || ['up', 'out', 'down'].includes(next.word)
+    ? (isWordIn(next, DETERMINERS, OBJECT_PRONOUNS) && next.word !== 'this') ||
+      ['up', 'out', 'down'].includes(next.word)
     : isWordIn(next, OBJECT_PRONOUNS)
   const followsEnding = isClearEnding(tokens, index - 1) || hasSuffix(tokens[index - 1], 's')
   return (
@@ -105,9 +105,9 @@ function startsRunOnInstruction(tokens: Tokens, index: number): boolean {
   )
 }
 
-function startsRunOnStatement(tokens: Tokens, index: number): boolean {
+function startsRunOnStatement(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
-  if (startsGerundSubject(tokens, index)) return true
+  if (startsGerundSubject(tokens, index) || startsDetachedNounPhrase(tokens, index)) return true
   if (!startsStatement(tokens, index)) return false
   if (isWordIn(token, SUBJECT_PRONOUNS) || isAuxiliary(token) || token?.word === 'you') return true
   if (takesObject(tokens, index - 1) || token?.word === 'that') return false
@@ -127,7 +127,7 @@ function startsRunOnStatement(tokens: Tokens, index: number): boolean {
 }
 
 /** Whether an "-ing" subject leads to a prediction: "using a checklist would help". */
-function startsGerundSubject(tokens: Tokens, index: number): boolean {
+function startsGerundSubject(tokens: TaggedTokens, index: number): boolean {
   if (!hasSuffix(tokens[index], 'ing') || !isVerb(tokens[index])) return false
   const verb = tokens
     .slice(index + 1, index + MAX_GERUND_SUBJECT_LENGTH)
@@ -135,13 +135,23 @@ function startsGerundSubject(tokens: Tokens, index: number): boolean {
   return ['would', 'will', 'might', 'may', 'could', 'should'].includes(verb?.word ?? '')
 }
 
-/** A plural noun does not modify the next noun. */
-function endsNounPhrase(tokens: Tokens, index: number): boolean {
-  return hasSuffix(tokens[index], 's') && !isFiniteVerb(tokens, index)
+/** An adjective takes no object, so "the hem" in "is neat the hem puckers" is a subject. */
+function startsDetachedNounPhrase(tokens: TaggedTokens, index: number): boolean {
+  const previous = tokens[index - 1]
+  const followsAdjective =
+    isPredicative(tokens, index - 1) && !isVerb(previous) && !hasSuffix(previous, 'ing')
+  return followsAdjective && isWordIn(tokens[index], DEFINITE_DETERMINERS)
+}
+
+/** A noun phrase tends to end at a plural, or at its second content word. */
+function endsNounPhrase(tokens: TaggedTokens, index: number): boolean {
+  const isSecondWord =
+    isContentWord(tokens[index - 1]) && !tokens[index - 1]?.cue && !isFiniteVerb(tokens, index - 1)
+  return (hasSuffix(tokens[index], 's') || isSecondWord) && !isFiniteVerb(tokens, index)
 }
 
 /** Report style omits the subject: "reads well needs to slow down". */
-function startsRunOnPredicate(tokens: Tokens, index: number): boolean {
+function startsRunOnPredicate(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   return (
     (token?.cue === 'need' || token?.cue === 'criticism') &&
@@ -153,26 +163,26 @@ function startsRunOnPredicate(tokens: Tokens, index: number): boolean {
 }
 
 /** True for the verb in "you always check" and in "help him check". */
-function followsPossibleSubject(tokens: Tokens, index: number): boolean {
+function followsPossibleSubject(tokens: TaggedTokens, index: number): boolean {
   const subjectIndex = skipAdverbs(tokens, index, -1)
   const word = tokens[subjectIndex]?.word
   return word === 'you' || isFormIn(tokens[subjectIndex - 1], CAUSATIVE_VERBS)
 }
 
 /** The word after an adjective is its noun: "a good start". */
-function followsAttributiveCue(tokens: Tokens, index: number): boolean {
+function followsAttributiveCue(tokens: TaggedTokens, index: number): boolean {
   const cue = tokens[index - 1]?.cue
   const isPraise = cue === 'praise' || cue === 'mildPraise'
   return isPraise && !tokens[index - 1]?.isCueContinuation && !isClearEnding(tokens, index - 1)
 }
 
-function takesObject(tokens: Tokens, index: number): boolean {
+function takesObject(tokens: TaggedTokens, index: number): boolean {
   const isInfinitive = tokens[index - 1]?.word === 'to' && !tokens[index - 1]?.isCueContinuation
   return isInfinitive || tokens[index]?.word === 'in' || isWordIn(tokens[index], DETERMINERS)
 }
 
 /** Whether the word at `index` is unlikely to be followed by a noun of the same clause. */
-function isClearEnding(tokens: Tokens, index: number): boolean {
+function isClearEnding(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   return (
     isWordIn(token, FINAL_ADVERBS, OBJECT_PRONOUNS) ||

@@ -1,19 +1,47 @@
+import { uniqBy } from 'es-toolkit'
+import { KEYWORDS_BY_THEME } from '../../data/structuring/themeKeywords'
 import type { Sections } from '../../domain/sections'
 import { toComparisonKey } from '../normalizeText'
-import { includesTheme } from '../themes'
+import { createPhraseMatcher } from './createPhraseMatcher'
+import { isFormIn, tokenize } from './tokenize'
 
 const MAX_SUGGESTION_COUNT = 5
+/** Chinese and Japanese do not separate words with spaces. */
+const UNSPACED_SCRIPT = /[\u3040-\u30ff\u4e00-\u9fff]/
 
 interface ThemeRequest {
   sections: Sections
+  /** The teacher's own tags, most used first. */
   earlierThemes: readonly string[]
   selectedThemes: readonly string[]
 }
 
+const matchTheme = createPhraseMatcher(KEYWORDS_BY_THEME)
+
+/** Tags for the growth areas and next steps: the teacher's earlier tags, then built-in themes. */
 export function suggestThemes({ sections, earlierThemes, selectedThemes }: ThemeRequest): string[] {
   const text = toComparisonKey(`${sections.growthAreas} ${sections.nextSteps}`)
-  return earlierThemes
-    .filter((theme) => text.includes(toComparisonKey(theme)))
-    .filter((theme) => !includesTheme(selectedThemes, theme))
+  const tokens = tokenize(text)
+  const wordForms = new Set(tokens.flatMap(({ forms }) => forms))
+  const builtInThemes = tokens.flatMap((_, index) => matchTheme(tokens, index)?.label ?? [])
+  const builtInKeys = new Set(builtInThemes.map(toThemeKey))
+  const selectedKeys = new Set(selectedThemes.map(toThemeKey))
+
+  const matchingEarlierThemes = earlierThemes.filter(
+    (theme) => builtInKeys.has(toThemeKey(theme)) || isMentioned(theme, text, wordForms),
+  )
+  return uniqBy([...matchingEarlierThemes, ...builtInThemes], toThemeKey)
+    .filter((theme) => !selectedKeys.has(toThemeKey(theme)))
     .slice(0, MAX_SUGGESTION_COUNT)
+}
+
+function isMentioned(theme: string, text: string, wordForms: ReadonlySet<string>): boolean {
+  const key = toComparisonKey(theme)
+  if (UNSPACED_SCRIPT.test(key)) return text.includes(key)
+  return key !== '' && tokenize(key).every((token) => isFormIn(token, wordForms))
+}
+
+/** Equal for tags that differ only in case, a plural "s" or British and American spelling. */
+function toThemeKey(theme: string): string {
+  return toComparisonKey(theme).replace(/z/g, 's').replace(/our\b/g, 'or').replace(/s$/, '')
 }

@@ -41,6 +41,8 @@ export interface TaggedToken extends Token {
   isCueContinuation: boolean
 }
 
+export type TaggedTokens = readonly TaggedToken[]
+
 const matchCue = createPhraseMatcher(PHRASES_BY_CUE)
 
 /** Tags non-overlapping cue phrases from left to right. */
@@ -61,11 +63,20 @@ export function tagCues(tokens: readonly Token[]): TaggedToken[] {
 /** Covers unlisted words such as "well-argued", "underdeveloped" and "unconvincing". */
 function inferCueFromPrefix(word: string): Cue | undefined {
   if (word.startsWith('well-')) return 'praise'
-  if (/^(?:under(?!lin)|over|mis|un(?!der|expect|prompt|aid|pack|cover|it)).{3,}ed$/.test(word)) {
+  if (
+    /^(?:under(?!lin|ly|pin|tak)|over(?!arch|joy|lap)|mis|un(?!der|expect|prompt|aid|pack|cover|it)).{3,}(?:ed|ing)$/.test(
+      word,
+    )
+  ) {
     return 'criticism'
   }
   if (!word.startsWith('un')) return undefined
 
   const rootCue = matchCue([createToken(word.slice('un'.length))], 0)?.label
   return rootCue === 'praise' || rootCue === 'mildPraise' ? 'criticism' : undefined
+}
+
+export function isJudgement(token: TaggedToken | undefined): boolean {
+  const cue = token?.cue
+  return cue === 'praise' || cue === 'criticism' || cue === 'need' || cue === 'negator'
 }

@@ -12,6 +12,7 @@ import {
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
+  WORDS_AFTER_CONTRACTED_VERB,
 } from '../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS, DESCRIPTIVE_VERBS } from '../../data/structuring/verbs'
 import { isFormIn, isWordIn, type Token } from './tokenize'
@@ -73,9 +74,11 @@ export function skipAdverbs(tokens: readonly Token[], index: number, step: 1 | -
 export function isFiniteVerb(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index]
   const previous = tokens[skipAdverbs(tokens, index, -1)]
-  if (isAuxiliary(token)) return previous?.word !== 'to'
+  if (previous?.word === 'to') return false
+  if (isAuxiliary(token) && !isWordIn(token, ACTION_VERBS)) return true
+  if (hasSuffix(token, "'s")) return isWordIn(tokens[index + 1], WORDS_AFTER_CONTRACTED_VERB)
   if (hasSuffix(token, 'ing')) return false
-  if (isWordIn(previous, SUBJECT_PRONOUNS)) return isContentWord(token)
+  if (isWordIn(previous, SUBJECT_PRONOUNS)) return isContentWord(token) || isVerb(token)
   if (isWordIn(previous, AMBIGUOUS_PRONOUNS) && !isWordIn(previous, DETERMINERS)) {
     return isVerb(token) || hasSuffix(token, 'ed')
   }
@@ -83,7 +86,9 @@ export function isFiniteVerb(tokens: readonly Token[], index: number): boolean {
   if (isWordIn(token, PREPOSITIONS) || isAdverb(token) || isFormIn(previous, LINKING_VERBS))
     return false
   if (isWordIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)) return hasSuffix(previous, 's')
-  return isFormIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS) || hasSuffix(token, 'ed')
+  if (hasSuffix(token, 'ed'))
+    return !hasSuffix(previous, 'ing') || !isContentWord(tokens[index + 1])
+  return isFormIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)
 }
 
 /** Whether the token at `index` follows a linking verb, as "flat" does in "sounds very flat". */

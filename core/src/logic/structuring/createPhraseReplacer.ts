@@ -1,0 +1,28 @@
+import { escapeRegExp, upperFirst } from 'es-toolkit'
+
+/**
+ * Creates a function that replaces whole phrases in one pass and mends a preceding "a" or "an".
+ * A phrase with a capital inside the sentence may be a name, so it is replaced only at the start.
+ */
+export function createPhraseReplacer(
+  replacements: Readonly<Record<string, string>>,
+): (text: string) => string {
+  const phrases = Object.keys(replacements)
+    .sort((left, right) => right.length - left.length)
+    .map(escapeRegExp)
+  const pattern = new RegExp(`(?<![^\\s(])(an? )??(${phrases.join('|')})(?=$|[\\s.,;:!?)])`, 'gi')
+
+  return (text) =>
+    text.replace(pattern, (match, article: string | undefined, phrase: string, offset: number) => {
+      const replacement = replacements[phrase.toLowerCase()]
+      const isName = offset > 0 && /^[A-Z][a-z]/.test(phrase)
+      if (replacement === undefined || isName) return match
+
+      const result = article ? `${selectArticle(replacement)} ${replacement}` : replacement
+      return /^[A-Z](?![A-Z])/.test(match) ? upperFirst(result) : result
+    })
+}
+
+function selectArticle(phrase: string): string {
+  return /^[aeiou]/.test(phrase) ? 'an' : 'a'
+}

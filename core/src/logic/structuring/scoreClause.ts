@@ -54,6 +54,7 @@ export function scoreClause(tokens: TaggedTokens): Scores {
     if (cue === 'background' && index > 0) backgroundEnd = index + BACKGROUND_LENGTH
     if (tokens[index]?.hasPause) backgroundEnd = 0
   }
+  if (scores.growthAreas > scores.strengths) scores.strengths = 0
   return hasInstruction(tokens) ? { ...scores, ...SCORES_BY_CUE.advice } : scores
 }
 

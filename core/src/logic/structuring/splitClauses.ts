@@ -1,5 +1,9 @@
 import { CONTINUATION_OPENERS, CONTRAST_OPENERS } from '../../data/structuring/clauseOpeners'
-import { CONCESSION_WORDS, DEPENDENT_OPENERS } from '../../data/structuring/functionWords'
+import {
+  CONCESSION_WORDS,
+  DEPENDENT_OPENERS,
+  PREPOSITIONS,
+} from '../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../data/structuring/verbs'
 import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } from './clauseStarts'
 import { createPhraseMatcher } from './createPhraseMatcher'

@@ -17,7 +17,7 @@ export const INTRODUCTIONS = {
 /** Phrases that open a suggestion without an imperative or a subject of their own. */
 export const SUGGESTION_OPENERS = parsePhrases(`
   let's, don't, do not, how|what about, why not, why don't, even better if, can|could you,
-  make sure, be sure, remember to, try, please
+  make sure, be sure, remember to, try, please, have a|another go|look|think|read|try|listen
 `)
 
 /** A sentence that opens with one of these continues the point of the sentence before it. */

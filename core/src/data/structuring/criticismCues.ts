@@ -4,14 +4,14 @@ import { parsePhrases, parseWords } from './parseList'
 export const CRITICISM = [
   ...parseWords(`
   struggle miss missing lack weak weaker weakest weakness weaken poor bad worse worst wrong fail
-  failure mistake mistaken error typo flaw flawed fault faulty difficulty trouble concern concerned
-  worry worried disappointing disappointed unfortunately sadly shame pity terrible awful dreadful
-  horrible rubbish hopeless appalling sloppy careless messy mess scruffy untidy lazy rush hasty
-  hurried vague muddle jumbled confuse confusion garbled clumsy clunky awkward choppy disjointed
-  stilted wordy waffle ramble repetitive repetitious monotone monotonous robotic dull bland boring
-  superficial shallow simplistic sketchy patchy shaky wobbly wonky rusty sparse skimpy flimsy
-  limited minimal erratic sporadic forget forgetful omit omission overlook neglect ignore skip
-  overuse overcomplicate overwhelm overdue overreact plagiarism plagiarise cheat illegible illogical
+  failure mistake mistaken error typo flaw flawed fault faulty difficulty trouble concern worry
+  worried disappointing disappointed unfortunately sadly shame pity terrible awful dreadful horrible
+  rubbish hopeless appalling sloppy careless messy mess scruffy untidy lazy rush hasty hurried vague
+  muddle jumbled confuse confusion garbled clumsy clunky awkward choppy disjointed stilted wordy
+  waffle ramble repetitive repetitious monotone monotonous robotic dull bland boring superficial
+  shallow simplistic sketchy patchy shaky wobbly wonky rusty sparse skimpy flimsy limited minimal
+  erratic sporadic forget forgetful omit omission overlook neglect ignore skip overuse
+  overcomplicate overwhelm overdue overreact plagiarism plagiarise cheat illegible illogical
   inaccurate inaccuracy inadequate inappropriate inattentive inattention inaudible incoherent
   incomplete inconsistent inconsistency incorrect ineffective inefficient insecure insufficient
   imprecise impatient impolite impulsive immature invalid irrelevant irresponsible infrequent
@@ -38,7 +38,7 @@ export const CRITICISM = [
   implausible irregular inflexible unwilling unkind unsafe unfair unhappy unprepared unfinished
   unstable untrue overly overlong overconfident overtime jeopardise impede deficient deficit regress
   relapse plateau lag digress conflate mix-up mix-ups slip-ups blunder oversight carelessness
-  sloppiness anxiety tearful ruin spoil clash disappear vanish
+  sloppiness anxiety tearful ruin spoil clash disappear
 `),
   ...parsePhrases(`
   too, a bit|tad, not enough|yet|quite|always|fully, not so much, yet to,
@@ -95,7 +95,8 @@ export const CRITICISM = [
   attention seeking, seek attention, not up to, behind in|with|on, be behind, not as,
   struggles|struggled when, easily led|upset|discouraged|influenced, slow start|progress|pace,
   low score|grade|mark|test|quiz, late assignment|work|homework|submission, in late,
-  with considerable|significant|much|constant|frequent support|help|assistance|guidance
+  with considerable|significant|much|constant|frequent support|help|assistance|guidance,
+  am|i'm|are|we're concerned, am|i'm|are|we're very|quite|increasingly concerned
 `),
 ]
 
@@ -113,7 +114,7 @@ export const MILD_CRITICISM = [
   leak stall rattle squeak bleed spill broke broken delay doubt fear excuse blame phone negative
   dispute conflict anecdotal fragment assertion generalisation colloquial slang jargon tangent
   supervised supervision encouragement redirection drown overpower obscure restrict prevent limits
-  hurry coast sleepy apparently supposedly doodle giggle whisper chatter socialise interruption
+  hurry coast sleepy apparently supposedly doodle giggle whisper chatter socialise interruption only
 `),
   ...parsePhrases(`
   a little, a touch, the same, kind|sort of, with support|help|assistance|guidance,
@@ -130,8 +131,13 @@ export const NEEDS = parsePhrases(`
   need, require, have|got to work|learn|be|try|start|stop|get
 `)
 
+/** A negation reaches these nouns across their modifiers: "not a single spelling mistake". */
+export const FAULT_NOUNS = parseWords(`
+  mistake error typo problem issue difficulty trouble concern weakness flaw gap incident
+`)
+
 /** The mild criticism whose negation is praise: "no problems", but not "no short quotations". */
 export const REVERSIBLE_FAULTS = parseWords(`
   problem issue gap late shy stuck upset lose drop slip guess shout argues wobble incident detention
-  reminders prompting crash reverse cries tears fight copies chat freeze fear
+  reminders prompting crash reverse cries tears fight copies chat freeze fear conflict dispute
 `)

@@ -50,13 +50,17 @@ export const SUBORDINATORS = parseWords(`
 
 export const DEGREE_ADVERBS = parseWords(`
   very really quite pretty fairly rather so more most less extremely incredibly absolutely truly
-  super such bit much totally completely
+  super such much totally completely
 `)
 
 /** Adverbs that stand between a subject and its verb. Words in "-ly" are recognised by rule. */
 export const MEDIAL_ADVERBS = parseWords(`
   always often sometimes never seldom still also just now even already then ever almost maybe
-  perhaps
+  perhaps only fully badly sadly
+`)
+
+export const NON_ADVERBS_IN_LY = parseWords(`
+  lovely friendly lively wobbly orderly timely scholarly lonely woolly family assembly anomaly
 `)
 
 /** Adverbs that tend to be the last word of a clause. */
@@ -71,8 +75,7 @@ export const LINKING_VERBS = parseWords('be seem look sound feel get become rema
 /** Words whose complement can be a whole clause: "I think it works", "the way you explain". */
 export const CLAUSE_TAKING_WORDS = parseWords(`
   think know say said see tell show mean hope wish feel suggest recommend notice believe realise
-  prove ensure check remember forget assume argue like love sure glad pleased way make help let seem
-  thank
+  prove ensure check remember forget assume argue like love sure glad pleased way seem thank as than
 `)
 
 export const CONTRAST_WORDS = parseWords('but however although though whereas except yet')

@@ -35,7 +35,7 @@ export const HEADING_MODIFIERS = parseWords(`
 
 /** After a heading phrase, these make it part of a sentence: "strengths include spelling". */
 export const WORDS_AFTER_MENTION = parseWords(`
-  is are was were will would should include includes lie lies of and
+  is are was were will would should include includes lie lies of and for in
 `)
 
 /** Words that are dropped with the heading that they lead into: "and for next steps, …". */

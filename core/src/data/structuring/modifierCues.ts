@@ -3,21 +3,21 @@ import { parsePhrases } from './parseList'
 /** Criticism on their own ("no labels"), and praise before criticism ("no mistakes"). */
 export const NEGATORS = parsePhrases(`
   not, no, never, none, nothing, nobody, nowhere, nor, rarely, seldom, hardly, barely, scarcely,
-  avoid, very few
+  avoid, very few, no longer
 `)
 
 /** Mild negators. What follows them is absent: "without a clear plan". */
 export const EXCLUSIONS = parsePhrases(`
-  without, instead of, rather than, at the expense of, less, fewer, few, only
+  without, instead of, rather than, at the expense of, less, fewer, few, used to be
 `)
 
 /** Praise before criticism ("fixed the errors"), and nothing on their own. */
 export const RESOLVERS = parsePhrases(`
-  no longer, no more, used to, reduced, free of|from, overcome, fix, corrected, corrects,
-  correcting, self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated, learn from,
-  cope with, deal with, work|push through, sorted out, admit, identifies, identified, zero,
-  checks|checked for, checks|checked|edits|proofreads his|her|their|your work|writing for, resist,
-  recover from, bounce back from, minimises|minimised
+  no more, used to, reduced, free of|from, overcome, fix, corrected, corrects, correcting,
+  self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated, learn from, cope with,
+  deal with, work|push through, sorted out, admit, identifies, identified, zero, checks|checked for,
+  checks|checked|edits|proofreads his|her|their|your work|writing for, resist, recover from,
+  bounce back from, minimises|minimised
 `)
 
 /** The rest of the clause is background, so its cues count for less: "calm even when stuck". */
@@ -44,5 +44,7 @@ export const NEUTRAL_PHRASES = parsePhrases(`
   i|we could see|hear|tell|feel|picture|follow, you could see|hear|tell|feel, i'll give you that,
   a few, less than, one less, last|past|first|next few, in need, if|when|as needed|required,
   level of difficulty, and weaknesses, negative number|space|sign|integer, conflict resolution,
-  only child, lot|loads|plenty|full|number|couple of
+  only child, lot|loads|plenty|full|number|couple of, concerned, full stop, capital letter,
+  times table, speech|question|quotation|exclamation mark, place value, topic sentence, eye contact,
+  word order|choice|count, on the other hand, best fit line
 `)

@@ -76,7 +76,7 @@ export const PRAISE = [
   full of ideas|life|energy|detail|character, will be missed, will miss him|her|having|teaching|you,
   i am sure|confident|certain, i'm sure|confident|certain, will do well, will go far, will serve,
   bright future, ignores|ignored distractions, good luck, best wishes,
-  have a great|wonderful|lovely|good|happy|safe|fantastic summer|holiday|break|weekend
+  have a great|wonderful|lovely|good|happy|safe|fantastic summer|holiday|break|weekend, rock solid
 `),
 ]
 

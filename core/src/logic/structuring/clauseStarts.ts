@@ -18,7 +18,7 @@ import {
 } from '../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS, NOUN_LIKE_ACTION_VERBS } from '../../data/structuring/verbs'
 import { createPhraseMatcher } from './createPhraseMatcher'
-import type { TaggedTokens } from './tagCues'
+import { isJudgement, type TaggedTokens } from './tagCues'
 import { isWordIn } from './tokenize'
 import {
   isAuxiliary,
@@ -92,7 +92,8 @@ export function startsInstruction(tokens: TaggedTokens, index: number): boolean 
   const isSubject = findVerbAfterSubject(tokens, index) !== undefined
   if (isWordIn(token, ACTION_VERBS)) return !isSubject || !isWordIn(token, NOUN_LIKE_ACTION_VERBS)
   if (!next || token.hasPause || isSubject) return false
-  if (isWordIn(token, AMBIGUOUS_VERBS)) return !isContentWord(next) || next.cue === undefined
+  if (isWordIn(token, AMBIGUOUS_VERBS))
+    return !isContentWord(next) || !(isJudgement(next) || next.cue === 'mildPraise')
   return isUnlistedImperative(tokens, index)
 }
 
@@ -108,7 +109,10 @@ export function startsFragment(tokens: TaggedTokens, start: number): boolean {
   const index = isWordIn(tokens[start], DEGREE_ADVERBS) ? start + 1 : start
   const next = tokens[index + 1]
   if (tokens[index]?.word === 'well') return next?.word === 'done'
-  return isWordIn(tokens[index], FRAGMENT_OPENERS) && isContentWord(next)
+  return (
+    isWordIn(tokens[index], FRAGMENT_OPENERS) &&
+    (isContentWord(next) || ['much', 'many', 'so', 'enough', 'very'].includes(next?.word ?? ''))
+  )
 }
 
 /** Whether an instruction, or a statement such as "she should", follows any introductions. */

@@ -1,3 +1,4 @@
+import { FOREIGN_FUNCTION_WORDS } from '../../data/structuring/functionWords'
 import type { SectionKey } from '../../domain/sections'
 import { removeFillers } from './removeFillers'
 import { splitAtHeadings } from './splitAtHeadings'
@@ -6,7 +7,6 @@ import { splitSentences } from './splitSentences'
 import { tagCues } from './tagCues'
 import { isWordIn, type Token, tokenize } from './tokenize'
 import { isContentWord, isVerb } from './wordClasses'
-import { FOREIGN_FUNCTION_WORDS } from '../../data/structuring/functionWords'
 
 const BULLET = /^\s*[-–•*]\s/
 const NON_ASCII_LETTER = /(?![a-z])\p{L}/u
@@ -14,12 +14,14 @@ const NON_ASCII_LETTER = /(?![a-z])\p{L}/u
 /** The clauses from one spoken heading, or from the start of the line, to the next heading. */
 export interface Block {
   heading: SectionKey | undefined
+  /** Whether the first clause is the first text after `heading`. */
+  isHeadingStart: boolean
   clauses: Clause[]
 }
 
 /** Parses one line. The first block holds the text before any heading, and can be empty. */
 export function parseLine(line: string): Block[] {
-  let block: Block = { heading: undefined, clauses: [] }
+  let block: Block = { heading: undefined, isHeadingStart: false, clauses: [] }
   const blocks = [block]
   for (const sentence of splitSentences(line.replace(BULLET, ''))) {
     const tokens = tokenize(sentence)
@@ -29,7 +31,7 @@ export function parseLine(line: string): Block[] {
     }
     for (const passage of splitAtHeadings(removeFillers(tokens))) {
       if (passage.heading) {
-        block = { heading: passage.heading, clauses: [] }
+        block = { heading: passage.heading, isHeadingStart: true, clauses: [] }
         blocks.push(block)
       }
       for (const clause of splitClauses(tagCues(passage.tokens))) block.clauses.push(clause)

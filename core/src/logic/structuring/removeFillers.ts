@@ -52,7 +52,8 @@ function isHesitation(tokens: readonly Token[], index: number): boolean {
 function isOpeningFiller(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index]
   const next = tokens[index + 1]
-  if (isWordIn(token, OPENING_FILLERS)) return true
+  if (isWordIn(token, OPENING_FILLERS))
+    return token?.hasPause === true || !['at', 'with'].includes(next?.word ?? '')
   if (!isWordIn(token, AMBIGUOUS_OPENING_FILLERS)) return false
   if (!next || token?.hasPause) return true
   if (token?.word === 'so') return isJoiningSo(next)

@@ -1,4 +1,4 @@
-import { REVERSIBLE_FAULTS } from '../../data/structuring/criticismCues'
+import { FAULT_NOUNS, REVERSIBLE_FAULTS } from '../../data/structuring/criticismCues'
 import {
   CONJUNCTIONS,
   PREPOSITIONS,
@@ -9,7 +9,6 @@ import { LIGHT_VERBS } from '../../data/structuring/verbs'
 import type { Cue, TaggedToken, TaggedTokens } from './tagCues'
 import { isFormIn, isWordIn } from './tokenize'
 import {
-  hasSuffix,
   isAdverb,
   isAuxiliary,
   isContentWord,
@@ -80,15 +79,28 @@ function isGradable(token: TaggedToken | undefined): boolean {
 
 /** True for "not make a single mistake". False for "not check for mistakes". */
 function precedesFault(tokens: TaggedTokens, start: number): boolean {
+  let hasModifier = false
   for (let index = start + 1; index <= start + 1 + MAX_NEGATION_GAP; index++) {
     const token = tokens[index]
     if (!token || tokens[index - 1]?.hasPause) return false
     if (token.isCueContinuation) continue
-    if (token.cue === 'criticism' || token.cue === 'need') return true
-    if (token.cue === 'mildCriticism') return isFormIn(token, REVERSIBLE_FAULTS)
+    if (isFormIn(token, FAULT_NOUNS)) return token.cue !== 'neutral'
+    if (isReversible(token)) return !hasModifier
     if (isFormIn(token, LIGHT_VERBS)) continue
-    if (token.cue || isWordIn(token, CONJUNCTIONS, PREPOSITIONS, SUBORDINATORS)) return false
-    if (isVerb(token) && !hasSuffix(token, 'ing')) return false
+    if (blocksNegation(token)) return false
+    hasModifier ||= isContentWord(token)
   }
   return false
+}
+
+function isReversible(token: TaggedToken): boolean {
+  return token.cue === 'criticism' || token.cue === 'need' || isFormIn(token, REVERSIBLE_FAULTS)
+}
+
+function blocksNegation(token: TaggedToken): boolean {
+  return (
+    token.cue !== undefined ||
+    isWordIn(token, CONJUNCTIONS, PREPOSITIONS, SUBORDINATORS) ||
+    (isVerb(token) && token.word !== 'spelling')
+  )
 }

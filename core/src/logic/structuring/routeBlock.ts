@@ -5,6 +5,7 @@ import {
   type SectionKey,
 } from '../../domain/sections'
 import { assignSections } from './assignSections'
+import type { Block } from './parseLine'
 import { isStatement, scoreClause, type Scores } from './scoreClause'
 import type { Clause } from './splitClauses'
 
@@ -13,10 +14,7 @@ const HEADING_BONUS = 2.4
 /** A run-on clause with a lower score may be a relative clause: "the words you chose". */
 const MIN_RUN_ON_SENTENCE_SCORE = 1
 
-export interface BlockContext {
-  heading: SectionKey | undefined
-  /** Whether the first clause is the first text after `heading`. */
-  isHeadingStart: boolean
+interface BlockContext {
   /** The sections that have a heading of their own on this line. */
   headedSections: ReadonlySet<SectionKey>
   previousSection: FeedbackSectionKey
@@ -28,10 +26,10 @@ export interface RoutedSentence {
 }
 
 /** Assigns a section to each clause and joins neighbours that share a sentence and a section. */
-export function routeBlock(clauses: readonly Clause[], context: BlockContext): RoutedSentence[] {
-  const sections = selectSections(clauses, context)
+export function routeBlock(block: Block, context: BlockContext): RoutedSentence[] {
+  const sections = selectSections(block, context)
   const sentences: RoutedSentence[] = []
-  for (const [clause, section] of zip(clauses, sections)) {
+  for (const [clause, section] of zip(block.clauses, sections)) {
     const sentence = sentences[sentences.length - 1]
     if (sentence?.section === section && !startsSentence(clause)) sentence.clauses.push(clause)
     else sentences.push({ section, clauses: [clause] })
@@ -39,8 +37,10 @@ export function routeBlock(clauses: readonly Clause[], context: BlockContext): R
   return sentences
 }
 
-function selectSections(clauses: readonly Clause[], context: BlockContext): SectionKey[] {
-  const { heading, isHeadingStart, headedSections, previousSection } = context
+function selectSections(
+  { heading, isHeadingStart, clauses }: Block,
+  { headedSections, previousSection }: BlockContext,
+): SectionKey[] {
   if (heading === 'closing') return clauses.map(() => heading)
   if (!heading) {
     const scored = clauses.map(({ link, tokens }) => ({ link, scores: scoreClause(tokens) }))

@@ -1,6 +1,6 @@
 import { type FeedbackSectionKey, mapSections, type SectionKey } from '../../domain/sections'
 import { formatSentence } from './formatSentence'
-import { parseLine } from './parseLine'
+import { type Block, parseLine } from './parseLine'
 import { routeBlock } from './routeBlock'
 import { splitLines } from './splitSentences'
 
@@ -11,28 +11,34 @@ import { splitLines } from './splitSentences'
 export function routeTranscript(transcript: string): Record<SectionKey, string[]> {
   const routed = mapSections<string[]>(() => [])
   let previousSection: FeedbackSectionKey = 'strengths'
-  /** A heading at the end of a line covers the following lines, up to the next heading. */
-  let openHeading: SectionKey | undefined
 
-  for (const line of splitLines(transcript)) {
-    const blocks = parseLine(line)
+  for (const blocks of extendHeadings(splitLines(transcript).map(parseLine))) {
     const headedSections = new Set(blocks.flatMap(({ heading }) => heading ?? []))
     for (const block of blocks) {
-      if (block.heading) openHeading = block.clauses.length === 0 ? block.heading : undefined
-      const heading = block.heading ?? openHeading
-      const isHeadingStart =
-        block.heading !== undefined || (heading !== undefined && routed[heading].length === 0)
-      const sentences = routeBlock(block.clauses, {
-        heading,
-        isHeadingStart,
-        headedSections,
-        previousSection,
-      })
-      for (const { section, clauses } of sentences) {
+      for (const { section, clauses } of routeBlock(block, { headedSections, previousSection })) {
         routed[section].push(formatSentence(clauses))
         if (section !== 'closing') previousSection = section
       }
     }
   }
   return mapSections((key) => routed[key].filter((sentence) => sentence !== ''))
+}
+
+/** A heading that ends its line covers the following lines, up to the next heading. */
+function extendHeadings(lines: readonly Block[][]): Block[][] {
+  let openHeading: SectionKey | undefined
+  let isHeadingStart = false
+  return lines.map((blocks) =>
+    blocks.map((block) => {
+      const isEmpty = block.clauses.length === 0
+      if (block.heading) {
+        openHeading = isEmpty ? block.heading : undefined
+        isHeadingStart = isEmpty
+        return block
+      }
+      const extendedBlock = { ...block, heading: openHeading, isHeadingStart }
+      isHeadingStart &&= isEmpty
+      return extendedBlock
+    }),
+  )
 }

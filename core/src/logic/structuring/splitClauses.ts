@@ -55,7 +55,8 @@ function hasPunctuation(tokens: TaggedTokens): boolean {
 function getSentenceLink(tokens: TaggedTokens): Link {
   const lastWord = tokens[tokens.length - 1]?.word
   if (lastWord === 'though' || lastWord === 'however') return 'contrast'
-  if (lastWord === 'too' || lastWord === 'either') return 'continuation'
+  if (lastWord === 'too' || lastWord === 'either' || lastWord === 'especially')
+    return 'continuation'
   return matchSentenceLink(tokens, 0)?.label ?? 'independent'
 }
 

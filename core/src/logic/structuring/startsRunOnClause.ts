@@ -29,13 +29,15 @@ import {
   startsSuggestion,
 } from './clauseStarts'
 import type { TaggedTokens } from './tagCues'
-import { isFormIn, isWordIn } from './tokenize'
+import { isFormIn, isWordIn, type Token } from './tokenize'
 import {
   hasSuffix,
+  isAdverb,
   isAuxiliary,
   isContentWord,
   isFiniteVerb,
   isPredicative,
+  isPronounWithVerb,
   isVerb,
   skipAdverbs,
 } from './wordClasses'
@@ -44,7 +46,11 @@ const MAX_GERUND_SUBJECT_LENGTH = 9
 
 /** Whether a clause starts at `index` with no punctuation or conjunction to mark it. */
 export function startsRunOnClause(tokens: TaggedTokens, index: number): boolean {
-  if (index === tokens.length - 1 || !canEndClause(tokens, index - 1)) return false
+  if (index === tokens.length - 1) return false
+  if (isWordIn(tokens[index], SUBJECT_PRONOUNS) || isPronounWithVerb(tokens[index])) {
+    return !takesClause(tokens[index - 1])
+  }
+  if (!canEndClause(tokens, index - 1)) return false
 
   const introduction = matchIntroduction(tokens, index)
   if (introduction?.label === 'advice') return startsAdvice(tokens, index)
@@ -75,13 +81,22 @@ export function canEndClause(tokens: TaggedTokens, index: number): boolean {
   if (isAuxiliary(lastNonAdverb) || isWordIn(lastNonAdverb, SUBJECT_PRONOUNS, CONJUNCTIONS)) {
     return false
   }
-  if (['to', 'not', 'be', 'been'].includes(lastNonAdverb?.word ?? '')) return false
+  if (['to', 'too', 'not', 'be', 'been'].includes(lastNonAdverb?.word ?? '')) return false
   if (token?.isCueContinuation && token.word === 'on') return token.cue === 'praise'
   if (isWordIn(token, PARTICLES, FINAL_ADVERBS, STANDALONE_DETERMINERS)) return true
   return (
     !isWordIn(token, DETERMINERS, PREPOSITIONS, SUBORDINATORS, DEGREE_ADVERBS) &&
     !isFormIn(token, CLAUSE_TAKING_WORDS) &&
     token?.word !== "let's"
+  )
+}
+
+/** Whether a subject after `token` belongs to the same sentence: "when she", "could he". */
+function takesClause(token: Token | undefined): boolean {
+  return (
+    isAuxiliary(token) ||
+    isWordIn(token, SUBORDINATORS, CONJUNCTIONS) ||
+    isFormIn(token, CLAUSE_TAKING_WORDS)
   )
 }
 
@@ -109,7 +124,7 @@ function startsRunOnStatement(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   if (startsGerundSubject(tokens, index) || startsDetachedNounPhrase(tokens, index)) return true
   if (!startsStatement(tokens, index)) return false
-  if (isWordIn(token, SUBJECT_PRONOUNS) || isAuxiliary(token) || token?.word === 'you') return true
+  if (token?.word === 'you' || token?.word === 'there') return true
   if (takesObject(tokens, index - 1) || token?.word === 'that') return false
   if (!isContentWord(token)) return true
 
@@ -186,7 +201,7 @@ function isClearEnding(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   return (
     isWordIn(token, FINAL_ADVERBS, OBJECT_PRONOUNS) ||
-    hasSuffix(token, 'ly') ||
+    isAdverb(token) ||
     (isPredicative(tokens, index) && isContentWord(token) && !hasSuffix(token, 'ing'))
   )
 }

@@ -7,6 +7,7 @@ import {
   FINAL_ADVERBS,
   LINKING_VERBS,
   MEDIAL_ADVERBS,
+  NON_ADVERBS_IN_LY,
   OBJECT_PRONOUNS,
   PARTICLES,
   PREPOSITIONS,
@@ -19,6 +20,8 @@ import { isFormIn, isWordIn, type Token } from './tokenize'
 
 /** Bounds each scan over adverbs, so that a long run of them takes linear time. */
 const MAX_ADVERB_COUNT = 3
+/** The minimum length excludes names such as "Emily". */
+const DERIVED_ADVERB = /.{4}ly$/
 const PRONOUN_WITH_VERB = /^(?:i|you|he|she|it|we|they|that|there)'/
 
 const FUNCTION_WORDS = new Set([
@@ -47,7 +50,7 @@ export function isVerb(token: Token | undefined): boolean {
 
 export function isAdverb(token: Token | undefined): boolean {
   if (isWordIn(token, MEDIAL_ADVERBS, DEGREE_ADVERBS)) return true
-  return hasSuffix(token, 'ly') && !isWordIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)
+  return DERIVED_ADVERB.test(token?.word ?? '') && !isWordIn(token, NON_ADVERBS_IN_LY, ACTION_VERBS)
 }
 
 /** Includes contractions: "isn't", "you've". */

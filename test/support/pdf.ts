@@ -50,7 +50,7 @@ export function readPageTexts(pdf: Uint8Array): string[] {
   return pages.slice(0, -1).map((text) => text.replace(/\s+/g, ' ').trim())
 }
 
-/** The words of each page. */
+/** The words of each page. A box spans its font's height, which in CJK fonts far exceeds the ink. */
 export function readWordBoxes(pdf: Uint8Array): WordBox[][] {
   const pages = runPoppler('pdftotext', ['-bbox', '-', '-'], pdf).toString().split('<page ')
   return pages.slice(1).map((page) =>

@@ -22,10 +22,13 @@ export const SUGGESTION_OPENERS = parsePhrases(`
 
 /** A sentence that opens with one of these continues the point of the sentence before it. */
 export const CONTINUATION_OPENERS = parsePhrases(`
-  it, it's, that, that's, this, they, they're, these, those, which, and, or, also, plus, then,
-  especially, particularly, mostly, mainly, even, like, same, the same, likewise, similarly, because,
-  so be|do|have, as be|do|have, for example|instance, e.g, such as, in particular, including, things like
+  which, and, or, also, plus, then, especially, particularly, mostly, mainly, even, like, same,
+  the same, likewise, similarly, because, so be|do|have, as be|do|have, for example|instance, e.g,
+  such as, in particular, including, things like
 `)
+
+/** A clause that opens with one of these refers to the clause before it. */
+export const REFERRING_PRONOUNS = parseWords("it it's that that's this they they're these those")
 
 /** A sentence that opens with one of these turns away from the sentence before it. */
 export const CONTRAST_OPENERS = parsePhrases(`

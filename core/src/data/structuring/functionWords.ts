@@ -29,6 +29,11 @@ export const AUXILIARIES = parseWords(`
   must ought
 `)
 
+export const MODAL_VERBS = parseWords('would will might may could should')
+
+/** A clause does not end at one of these, even if adverbs follow. */
+export const NON_FINAL_WORDS = parseWords("to too not be been let's")
+
 export const PREPOSITIONS = parseWords(`
   of to in on at for with from by about into onto as than like between during without within across
   towards toward against under per despite through over along above below beyond near beside among
@@ -87,7 +92,9 @@ export const CONCESSION_WORDS = parseWords('although though while whilst whereas
 export const JOINING_WORDS = parseWords('and but however so')
 
 /** Determiners that can also end a clause: "I agree with her", "in question four". */
-export const STANDALONE_DETERMINERS = parseWords('her this one two three four five six ten more')
+export const STANDALONE_DETERMINERS = parseWords(`
+  her this one two three four five six ten more all
+`)
 
 /** A clause that opens with one of these cannot stand alone. */
 export const DEPENDENT_OPENERS = parseWords(`

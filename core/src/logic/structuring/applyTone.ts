@@ -1,9 +1,9 @@
 import { flow } from 'es-toolkit'
 import { REPLACEMENTS_BY_TONE } from '../../data/structuring/toneWording'
 import type { Tone } from '../../domain/tone'
-import { createPhraseReplacer } from './createPhraseReplacer'
-import { expandContractions } from './expandContractions'
-import { removeHedges } from './removeHedges'
+import { createPhraseReplacer } from './tone/createPhraseReplacer'
+import { expandContractions } from './tone/expandContractions'
+import { removeHedges } from './tone/removeHedges'
 
 /** Quoted words and words under discussion ("the word awesome") must stay exactly as they are. */
 const QUOTATION =

@@ -1,7 +1,7 @@
 import { type FeedbackSectionKey, mapSections, type SectionKey } from '../../domain/sections'
-import { formatSentence } from './formatSentence'
-import { type Block, parseLine } from './parseLine'
-import { routeBlock } from './routeBlock'
+import { formatSentence } from './routing/formatSentence'
+import { type Block, parseLine } from './parsing/parseLine'
+import { routeBlock } from './routing/routeBlock'
 import { splitLines } from './splitSentences'
 
 /**

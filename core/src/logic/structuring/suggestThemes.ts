@@ -2,8 +2,8 @@ import { uniqBy } from 'es-toolkit'
 import { KEYWORDS_BY_THEME } from '../../data/structuring/themeKeywords'
 import type { Sections } from '../../domain/sections'
 import { toComparisonKey } from '../normalizeText'
-import { createPhraseMatcher } from './createPhraseMatcher'
-import { isFormIn, tokenize } from './tokenize'
+import { createPhraseMatcher } from './text/createPhraseMatcher'
+import { isFormIn, tokenize } from './text/tokenize'
 
 const MAX_SUGGESTION_COUNT = 5
 /** Chinese and Japanese do not separate words with spaces. */

@@ -1,5 +1,5 @@
-import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../domain/sections'
-import type { Link } from './findBoundary'
+import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../../domain/sections'
+import type { Link } from '../parsing/findBoundary'
 import type { Scores } from './scoreClause'
 
 /** The score that a clause must gain to leave the section of the clause before it. */
@@ -8,6 +8,7 @@ const SWITCH_COSTS: Record<Link, number> = {
   independent: 0.3,
   coordination: 0.9,
   continuation: 1.6,
+  reference: 1.6,
 }
 
 /** The cost of staying in a section across a contrast. What follows "good, but" is rarely praise. */

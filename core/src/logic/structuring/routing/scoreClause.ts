@@ -2,13 +2,13 @@ import {
   DEFINITE_DETERMINERS,
   DEPENDENT_OPENERS,
   PREPOSITIONS,
-} from '../../data/structuring/functionWords'
-import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../domain/sections'
-import { skipIntroductions, startsInstruction, startsStatement } from './clauseStarts'
+} from '../../../data/structuring/functionWords'
+import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../../domain/sections'
+import { skipIntroductions, startsInstruction, startsStatement } from '../parsing/clauseStarts'
 import { resolveCues } from './resolveCues'
-import { type Cue, isJudgement, type TaggedTokens } from './tagCues'
-import { isWordIn } from './tokenize'
-import { isFiniteVerb } from './wordClasses'
+import { type Cue, isJudgement, type TaggedTokens } from '../text/tagCues'
+import { isWordIn } from '../text/tokenize'
+import { isFiniteVerb } from '../parsing/wordClasses'
 
 export type Scores = Record<FeedbackSectionKey, number>
 

@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../normalizeText'
+import { collapseWhitespace } from '../../normalizeText'
 import { listWordForms, normalizeWord } from './wordForms'
 
 /** A word with its punctuation, a following dash and a following space. */

@@ -1,4 +1,4 @@
-import { capitalizeSentence } from './formatSentence'
+import { capitalizeSentence } from '../routing/formatSentence'
 
 /** Each pattern needs context, because "this kind of essay" and "I think about" are not hedges. */
 const OPENING_HEDGE =

@@ -1,15 +1,15 @@
-import { CONTINUATION_OPENERS, CONTRAST_OPENERS } from '../../data/structuring/clauseOpeners'
 import {
-  CONCESSION_WORDS,
-  DEPENDENT_OPENERS,
-  PREPOSITIONS,
-} from '../../data/structuring/functionWords'
-import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../data/structuring/verbs'
+  CONTINUATION_OPENERS,
+  CONTRAST_OPENERS,
+  REFERRING_PRONOUNS,
+} from '../../../data/structuring/clauseOpeners'
+import { CONCESSION_WORDS, DEPENDENT_OPENERS } from '../../../data/structuring/functionWords'
+import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../../data/structuring/verbs'
 import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } from './clauseStarts'
-import { createPhraseMatcher } from './createPhraseMatcher'
+import { createPhraseMatcher } from '../text/createPhraseMatcher'
 import { findBoundary, type Link, type OpenClause } from './findBoundary'
-import { isJudgement, type TaggedTokens } from './tagCues'
-import { isWordIn } from './tokenize'
+import { isJudgement, type TaggedTokens } from '../text/tagCues'
+import { isWordIn } from '../text/tokenize'
 import { isAuxiliary, isFiniteVerb, skipAdverbs } from './wordClasses'
 
 /** The longest opening clause, such as "When you slow down,", that is searched for its comma. */
@@ -28,6 +28,7 @@ export interface Clause {
 const matchSentenceLink = createPhraseMatcher({
   contrast: CONTRAST_OPENERS,
   continuation: CONTINUATION_OPENERS,
+  reference: REFERRING_PRONOUNS,
 })
 
 /** Splits a sentence wherever its section could change. Every token is in exactly one clause. */
@@ -53,10 +54,9 @@ function hasPunctuation(tokens: TaggedTokens): boolean {
 }
 
 function getSentenceLink(tokens: TaggedTokens): Link {
-  const lastWord = tokens[tokens.length - 1]?.word
-  if (lastWord === 'though' || lastWord === 'however') return 'contrast'
-  if (lastWord === 'too' || lastWord === 'either' || lastWord === 'especially')
-    return 'continuation'
+  const lastWord = tokens[tokens.length - 1]?.word ?? ''
+  if (['though', 'however'].includes(lastWord)) return 'contrast'
+  if (['too', 'either', 'especially'].includes(lastWord)) return 'continuation'
   return matchSentenceLink(tokens, 0)?.label ?? 'independent'
 }
 
@@ -70,11 +70,8 @@ function findNextClause(
     return { start: commaEnd, link: 'contrast' }
   }
 
-  const isDependent = isWordIn(
-    tokens[skipIntroductions(tokens, start)],
-    DEPENDENT_OPENERS,
-    PREPOSITIONS,
-  )
+  const opener = tokens[skipIntroductions(tokens, start)]
+  const isDependent = isWordIn(opener, DEPENDENT_OPENERS) || opener?.word === 'to'
   const mainStart = isDependent && commaEnd ? commaEnd : start
   const head = skipIntroductions(tokens, mainStart)
   const isInstruction = startsInstruction(tokens, head)

@@ -4,7 +4,7 @@ import {
   OPENING_FILLERS,
   PARENTHETICAL_FILLERS,
   WORDS_MODIFIED_BY_SO,
-} from '../../data/structuring/fillers'
+} from '../../../data/structuring/fillers'
 import {
   AMBIGUOUS_PRONOUNS,
   AUXILIARIES,
@@ -12,9 +12,9 @@ import {
   FINAL_ADVERBS,
   OBJECT_PRONOUNS,
   SUBJECT_PRONOUNS,
-} from '../../data/structuring/functionWords'
-import { tagCues } from './tagCues'
-import { createToken, isWordIn, type Token } from './tokenize'
+} from '../../../data/structuring/functionWords'
+import { tagCues } from '../text/tagCues'
+import { createToken, isWordIn, type Token } from '../text/tokenize'
 import { isContentWord, isPronounWithVerb } from './wordClasses'
 
 /** Removes hesitations, parenthetical fillers and the fillers that open a sentence. */

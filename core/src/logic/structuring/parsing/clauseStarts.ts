@@ -1,9 +1,9 @@
-import { PURPOSE_VERBS } from '../../data/structuring/adviceCues'
+import { PURPOSE_VERBS } from '../../../data/structuring/adviceCues'
 import {
   FRAGMENT_OPENERS,
   INTRODUCTIONS,
   SUGGESTION_OPENERS,
-} from '../../data/structuring/clauseOpeners'
+} from '../../../data/structuring/clauseOpeners'
 import {
   AMBIGUOUS_PRONOUNS,
   CONJUNCTIONS,
@@ -15,11 +15,15 @@ import {
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
-} from '../../data/structuring/functionWords'
-import { ACTION_VERBS, AMBIGUOUS_VERBS, NOUN_LIKE_ACTION_VERBS } from '../../data/structuring/verbs'
-import { createPhraseMatcher } from './createPhraseMatcher'
-import { isJudgement, type TaggedTokens } from './tagCues'
-import { isWordIn } from './tokenize'
+} from '../../../data/structuring/functionWords'
+import {
+  ACTION_VERBS,
+  AMBIGUOUS_VERBS,
+  NOUN_LIKE_ACTION_VERBS,
+} from '../../../data/structuring/verbs'
+import { createPhraseMatcher } from '../text/createPhraseMatcher'
+import { isJudgement, type TaggedTokens } from '../text/tagCues'
+import { isWordIn } from '../text/tokenize'
 import {
   isAuxiliary,
   isContentWord,
@@ -92,9 +96,9 @@ export function startsInstruction(tokens: TaggedTokens, index: number): boolean 
   const isSubject = findVerbAfterSubject(tokens, index) !== undefined
   if (isWordIn(token, ACTION_VERBS)) return !isSubject || !isWordIn(token, NOUN_LIKE_ACTION_VERBS)
   if (!next || token.hasPause || isSubject) return false
-  if (isWordIn(token, AMBIGUOUS_VERBS))
-    return !isContentWord(next) || !(isJudgement(next) || next.cue === 'mildPraise')
-  return isUnlistedImperative(tokens, index)
+  if (!isWordIn(token, AMBIGUOUS_VERBS)) return isUnlistedImperative(tokens, index)
+  // A noun and its judgement, as in "answer correct", are not an instruction.
+  return !isContentWord(next) || !(isJudgement(next) || next.cue === 'mildPraise')
 }
 
 /** An uninflected, unknown word before an object is taken for a verb: "sand the edges". */

@@ -14,9 +14,9 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
   WORDS_AFTER_CONTRACTED_VERB,
-} from '../../data/structuring/functionWords'
-import { ACTION_VERBS, AMBIGUOUS_VERBS, DESCRIPTIVE_VERBS } from '../../data/structuring/verbs'
-import { isFormIn, isWordIn, type Token } from './tokenize'
+} from '../../../data/structuring/functionWords'
+import { ACTION_VERBS, AMBIGUOUS_VERBS, DESCRIPTIVE_VERBS } from '../../../data/structuring/verbs'
+import { isFormIn, isWordIn, type Token } from '../text/tokenize'
 
 /** Bounds each scan over adverbs, so that a long run of them takes linear time. */
 const MAX_ADVERB_COUNT = 3
@@ -86,12 +86,17 @@ export function isFiniteVerb(tokens: readonly Token[], index: number): boolean {
     return isVerb(token) || hasSuffix(token, 'ed')
   }
   if (isWordIn(previous, DETERMINERS, PREPOSITIONS) && previous?.word !== 'this') return false
-  if (isWordIn(token, PREPOSITIONS) || isAdverb(token) || isFormIn(previous, LINKING_VERBS))
-    return false
+  if (isFormIn(previous, LINKING_VERBS)) return false
+  if (isWordIn(token, PREPOSITIONS) || isAdverb(token)) return false
   if (isWordIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)) return hasSuffix(previous, 's')
-  if (hasSuffix(token, 'ed'))
-    return !hasSuffix(previous, 'ing') || !isContentWord(tokens[index + 1])
-  return isFormIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)
+  const isModifier = hasSuffix(previous, 'ing') && isContentWord(tokens[index + 1])
+  if (hasSuffix(token, 'ed')) return !isModifier
+  if (isFormIn(token, ACTION_VERBS, DESCRIPTIVE_VERBS)) return true
+  return (
+    isVerb(token) &&
+    hasSuffix(token, 's') &&
+    (isAdverb(tokens[index - 1]) || tokens[index + 1]?.word === 'well')
+  )
 }
 
 /** Whether the token at `index` follows a linking verb, as "flat" does in "sounds very flat". */

@@ -19,7 +19,7 @@ export function createPhraseReplacer(
       if (replacement === undefined || isName) return match
 
       const result = article ? `${selectArticle(replacement)} ${replacement}` : replacement
-      return /^[A-Z](?![A-Z])/.test(match) ? upperFirst(result) : result
+      return offset === 0 && /^[A-Z]/.test(match) ? upperFirst(result) : result
     })
 }
 

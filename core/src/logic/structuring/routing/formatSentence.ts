@@ -1,7 +1,7 @@
-import { CONCESSION_WORDS, JOINING_WORDS } from '../../data/structuring/functionWords'
-import type { Clause } from './splitClauses'
-import { isWordIn, joinTokens, type Token } from './tokenize'
-import { isAuxiliary, isVerb, skipAdverbs } from './wordClasses'
+import { CONCESSION_WORDS, JOINING_WORDS } from '../../../data/structuring/functionWords'
+import type { Clause } from '../parsing/splitClauses'
+import { isWordIn, joinTokens, type Token } from '../text/tokenize'
+import { isAuxiliary, isVerb, skipAdverbs } from '../parsing/wordClasses'
 
 /** Excludes symbols whose case matters: "pH", "x = 4". */
 const LOWERCASE_START = /^["'“‘(¿¡]?[a-zà-öø-þ](?![A-Z]|\s?[=<>+])/

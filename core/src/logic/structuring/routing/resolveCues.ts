@@ -1,13 +1,13 @@
-import { FAULT_NOUNS, REVERSIBLE_FAULTS } from '../../data/structuring/criticismCues'
+import { FAULT_NOUNS, REVERSIBLE_FAULTS } from '../../../data/structuring/criticismCues'
 import {
   CONJUNCTIONS,
   PREPOSITIONS,
   SUBORDINATORS,
   TOPIC_PREPOSITIONS,
-} from '../../data/structuring/functionWords'
-import { LIGHT_VERBS } from '../../data/structuring/verbs'
-import type { Cue, TaggedToken, TaggedTokens } from './tagCues'
-import { isFormIn, isWordIn } from './tokenize'
+} from '../../../data/structuring/functionWords'
+import { LIGHT_VERBS } from '../../../data/structuring/verbs'
+import type { Cue, TaggedToken, TaggedTokens } from '../text/tagCues'
+import { isFormIn, isWordIn } from '../text/tokenize'
 import {
   isAdverb,
   isAuxiliary,
@@ -15,7 +15,7 @@ import {
   isFiniteVerb,
   isPredicative,
   isVerb,
-} from './wordClasses'
+} from '../parsing/wordClasses'
 
 type CueOverrides = Partial<Record<Cue, Cue>>
 

@@ -1,4 +1,4 @@
-import { IRREGULAR_VERBS } from '../../data/structuring/verbs'
+import { IRREGULAR_VERBS } from '../../../data/structuring/verbs'
 
 const MIN_BASE_LENGTH = 2
 

@@ -3,11 +3,11 @@ import {
   FEEDBACK_SECTION_KEYS,
   type FeedbackSectionKey,
   type SectionKey,
-} from '../../domain/sections'
+} from '../../../domain/sections'
 import { assignSections } from './assignSections'
-import type { Block } from './parseLine'
+import type { Block } from '../parsing/parseLine'
 import { isStatement, scoreClause, type Scores } from './scoreClause'
-import type { Clause } from './splitClauses'
+import type { Clause } from '../parsing/splitClauses'
 
 /** Above every mild cue and below every strong one. */
 const HEADING_BONUS = 2.4
@@ -80,6 +80,6 @@ function countFirstSentenceClauses(clauses: readonly Clause[]): number {
 
 function startsSentence({ isSentenceStart, link, tokens }: Clause): boolean {
   if (isSentenceStart) return true
-  if (link !== 'independent') return false
+  if (link !== 'independent' && link !== 'reference') return false
   return Math.max(...Object.values(scoreClause(tokens))) >= MIN_RUN_ON_SENTENCE_SCORE
 }

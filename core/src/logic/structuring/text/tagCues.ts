@@ -1,14 +1,14 @@
-import { ADVICE, MILD_ADVICE, PREDICTIONS } from '../../data/structuring/adviceCues'
-import { CRITICISM, MILD_CRITICISM, NEEDS } from '../../data/structuring/criticismCues'
-import { SECTION_MENTIONS } from '../../data/structuring/headings'
+import { ADVICE, MILD_ADVICE, PREDICTIONS } from '../../../data/structuring/adviceCues'
+import { CRITICISM, MILD_CRITICISM, NEEDS } from '../../../data/structuring/criticismCues'
+import { SECTION_MENTIONS } from '../../../data/structuring/headings'
 import {
   BACKGROUND_MARKERS,
   EXCLUSIONS,
   NEGATORS,
   NEUTRAL_PHRASES,
   RESOLVERS,
-} from '../../data/structuring/modifierCues'
-import { FAINT_PRAISE, MILD_PRAISE, PRAISE } from '../../data/structuring/praiseCues'
+} from '../../../data/structuring/modifierCues'
+import { FAINT_PRAISE, MILD_PRAISE, PRAISE } from '../../../data/structuring/praiseCues'
 import { createPhraseMatcher } from './createPhraseMatcher'
 import { createToken, type Token } from './tokenize'
 

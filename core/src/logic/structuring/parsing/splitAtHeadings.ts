@@ -4,10 +4,10 @@ import {
   HEADINGS,
   PUNCTUATED_HEADINGS,
   WORDS_AFTER_MENTION,
-} from '../../data/structuring/headings'
-import type { SectionKey } from '../../domain/sections'
-import { createPhraseMatcher, type PhraseMatch } from './createPhraseMatcher'
-import { isWordIn, type Token } from './tokenize'
+} from '../../../data/structuring/headings'
+import type { SectionKey } from '../../../domain/sections'
+import { createPhraseMatcher, type PhraseMatch } from '../text/createPhraseMatcher'
+import { isWordIn, type Token } from '../text/tokenize'
 import { hasSuffix, isAuxiliary } from './wordClasses'
 
 const MAX_LEAD_IN_LENGTH = 4

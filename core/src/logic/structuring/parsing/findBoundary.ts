@@ -1,8 +1,10 @@
+import { REFERRING_PRONOUNS } from '../../../data/structuring/clauseOpeners'
 import {
   CONTRAST_WORDS,
   DEPENDENT_OPENERS,
   PREPOSITIONS,
-} from '../../data/structuring/functionWords'
+} from '../../../data/structuring/functionWords'
+import { canEndClause } from './clauseEndings'
 import {
   matchIntroduction,
   skipIntroductions,
@@ -12,16 +14,16 @@ import {
   startsStatement,
   startsSuggestion,
 } from './clauseStarts'
-import { canEndClause, startsEvidentClause, startsRunOnClause } from './startsRunOnClause'
-import { isJudgement, type TaggedTokens } from './tagCues'
-import { isWordIn } from './tokenize'
+import { startsEvidentClause, startsRunOnClause } from './startsRunOnClause'
+import { isJudgement, type TaggedTokens } from '../text/tagCues'
+import { isWordIn } from '../text/tokenize'
 import { isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
 
 /** The number of tokens after a comma in which a judgement makes them a clause. */
 const FRAGMENT_WINDOW_LENGTH = 5
 
 /** How a clause is attached to the one before it. */
-export type Link = 'independent' | 'contrast' | 'coordination' | 'continuation'
+export type Link = 'independent' | 'contrast' | 'coordination' | 'continuation' | 'reference'
 
 /** What is known of the clause that a boundary would end. */
 export interface OpenClause {
@@ -50,7 +52,9 @@ export function findBoundary(
     return startsCoordinatedClause(tokens, index, clause) ? 'coordination' : undefined
   }
   if (clause.isPunctuated) return startsEvidentClause(tokens, index) ? 'continuation' : undefined
-  if (startsRunOnClause(tokens, index)) return 'independent'
+  if (startsRunOnClause(tokens, index)) {
+    return isWordIn(token, REFERRING_PRONOUNS) ? 'reference' : 'independent'
+  }
 
   if (clause.isAdvice || !canEndClause(tokens, index - 1)) return undefined
   // "Next time" and the like can end advice, but after anything else they begin it.
@@ -84,11 +88,15 @@ function startsCoordinatedClause(tokens: TaggedTokens, start: number, clause: Op
   if (startsStatement(tokens, index) || startsAdvice(tokens, start)) return true
   if (clause.isAdvice) return false
   if (isFiniteVerb(tokens, skipAdverbs(tokens, index - 1, 1))) return true
+  return followsPause && !continuesList(tokens, start, clause) && hasJudgementAhead(tokens, index)
+}
 
-  const isAdjectiveList =
-    ['a', 'an'].includes(tokens[skipAdverbs(tokens, start - 1, -1)]?.word ?? '') &&
-    tokens[start - 1]?.cue !== undefined
-  return followsPause && !isAdjectiveList && hasJudgementAhead(tokens, index)
+/** True after the comma in "a quiet, diligent student" and "to write clear, accurate notes". */
+function continuesList(tokens: TaggedTokens, index: number, clause: OpenClause): boolean {
+  const article = tokens[skipAdverbs(tokens, index - 1, -1)]?.word
+  if (tokens[index - 1]?.cue && (article === 'a' || article === 'an')) return true
+  if (tokens[index]?.cue !== 'praise' || startsFragment(tokens, index)) return false
+  return clause.hasBaseVerb || tokens[index - 1]?.cue === 'praise'
 }
 
 function hasJudgementAhead(tokens: TaggedTokens, index: number): boolean {

@@ -1,11 +1,11 @@
-import { FOREIGN_FUNCTION_WORDS } from '../../data/structuring/functionWords'
-import type { SectionKey } from '../../domain/sections'
+import { FOREIGN_FUNCTION_WORDS } from '../../../data/structuring/functionWords'
+import type { SectionKey } from '../../../domain/sections'
 import { removeFillers } from './removeFillers'
 import { splitAtHeadings } from './splitAtHeadings'
 import { type Clause, splitClauses } from './splitClauses'
-import { splitSentences } from './splitSentences'
-import { tagCues } from './tagCues'
-import { isWordIn, type Token, tokenize } from './tokenize'
+import { splitSentences } from '../splitSentences'
+import { tagCues } from '../text/tagCues'
+import { isWordIn, type Token, tokenize } from '../text/tokenize'
 import { isContentWord, isVerb } from './wordClasses'
 
 const BULLET = /^\s*[-–•*]\s/

@@ -1,0 +1,88 @@
+import {
+  CLAUSE_TAKING_WORDS,
+  CONJUNCTIONS,
+  DEGREE_ADVERBS,
+  DETERMINERS,
+  FINAL_ADVERBS,
+  NON_FINAL_WORDS,
+  OBJECT_PRONOUNS,
+  PARTICLES,
+  PREPOSITIONS,
+  STANDALONE_DETERMINERS,
+  SUBJECT_PRONOUNS,
+  SUBORDINATORS,
+} from '../../../data/structuring/functionWords'
+import { CAUSATIVE_VERBS } from '../../../data/structuring/verbs'
+import type { TaggedTokens } from '../text/tagCues'
+import { isFormIn, isWordIn, type Token } from '../text/tokenize'
+import {
+  hasSuffix,
+  isAdverb,
+  isAuxiliary,
+  isContentWord,
+  isFiniteVerb,
+  isPredicative,
+  skipAdverbs,
+} from './wordClasses'
+
+/** False for a word that needs a complement, such as "the", "with", "is" or "think". */
+export function canEndClause(tokens: TaggedTokens, index: number): boolean {
+  const token = tokens[index]
+  const lastNonAdverb = tokens[skipAdverbs(tokens, index + 1, -1)]
+  if (isAuxiliary(lastNonAdverb) || isWordIn(lastNonAdverb, SUBJECT_PRONOUNS, CONJUNCTIONS)) {
+    return false
+  }
+  if (isWordIn(lastNonAdverb, NON_FINAL_WORDS)) return false
+  // In "spot on" and "coming on", "on" is not a preposition.
+  if (token?.isCueContinuation && token.word === 'on') return token.cue === 'praise'
+  if (isWordIn(token, PARTICLES, FINAL_ADVERBS, STANDALONE_DETERMINERS)) return true
+  return (
+    !isWordIn(token, DETERMINERS, PREPOSITIONS, SUBORDINATORS, DEGREE_ADVERBS) &&
+    !isFormIn(token, CLAUSE_TAKING_WORDS)
+  )
+}
+
+/** Whether the word at `index` is unlikely to be followed by a noun of the same clause. */
+export function isClearEnding(tokens: TaggedTokens, index: number): boolean {
+  const token = tokens[index]
+  return (
+    isWordIn(token, FINAL_ADVERBS, OBJECT_PRONOUNS) ||
+    isAdverb(token) ||
+    (isPredicative(tokens, index) && isContentWord(token) && !hasSuffix(token, 'ing'))
+  )
+}
+
+/** A noun phrase tends to end at a plural, or at its second content word. */
+export function endsNounPhrase(tokens: TaggedTokens, index: number): boolean {
+  const isSecondWord =
+    isContentWord(tokens[index - 1]) && !tokens[index - 1]?.cue && !isFiniteVerb(tokens, index - 1)
+  return (hasSuffix(tokens[index], 's') || isSecondWord) && !isFiniteVerb(tokens, index)
+}
+
+/** Whether a subject after `token` belongs to the same sentence: "when she", "could he". */
+export function takesClause(token: Token | undefined): boolean {
+  return (
+    isAuxiliary(token) ||
+    isWordIn(token, SUBORDINATORS, CONJUNCTIONS) ||
+    isFormIn(token, CLAUSE_TAKING_WORDS)
+  )
+}
+
+export function takesObject(tokens: TaggedTokens, index: number): boolean {
+  const isInfinitive = tokens[index - 1]?.word === 'to' && !tokens[index - 1]?.isCueContinuation
+  return isInfinitive || tokens[index]?.word === 'in' || isWordIn(tokens[index], DETERMINERS)
+}
+
+/** The word after an adjective is its noun: "a good start". */
+export function followsAttributiveCue(tokens: TaggedTokens, index: number): boolean {
+  const cue = tokens[index - 1]?.cue
+  const isPraise = cue === 'praise' || cue === 'mildPraise'
+  return isPraise && !tokens[index - 1]?.isCueContinuation && !isClearEnding(tokens, index - 1)
+}
+
+/** True for the verb in "you always check" and in "help him check". */
+export function followsPossibleSubject(tokens: TaggedTokens, index: number): boolean {
+  const subjectIndex = skipAdverbs(tokens, index, -1)
+  const word = tokens[subjectIndex]?.word
+  return word === 'you' || isFormIn(tokens[subjectIndex - 1], CAUSATIVE_VERBS)
+}

@@ -5,6 +5,9 @@ import {
 } from '@saywell/core/domain/sharedPayload'
 import { parseLinkFragment } from '@saywell/core/logic/sharing/link'
 
+/** Allows for a record of 1 MB on a slow connection. */
+const FETCH_TIMEOUT_MS = 30_000
+
 export type LoadFailure = 'unavailable' | 'incomplete' | 'offline' | 'failed'
 
 export interface Feedback {
@@ -19,8 +22,14 @@ function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
 }
 
 async function fetchRecord(token: string): Promise<SharedRecord | LoadFailure> {
+  // Safari 15 has no AbortSignal.timeout.
+  const controller = new AbortController()
+  setTimeout(() => controller.abort(), FETCH_TIMEOUT_MS)
   try {
-    const response = await fetch(`?token=${token}`, { cache: 'no-store', credentials: 'omit' })
+    const response = await fetch(`?token=${token}`, {
+      credentials: 'omit',
+      signal: controller.signal,
+    })
     if (response.status === 404) return 'unavailable'
     return response.ok ? ((await response.json()) as SharedRecord) : 'failed'
   } catch {

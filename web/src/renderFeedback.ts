@@ -8,9 +8,12 @@ import { type Child, createElement, createIcon } from './dom'
 import type { Feedback } from './loadFeedback'
 
 const CHECK_ICON_PATHS = ['M20 6 9 17l-5-5']
+const VISIBLE_MET_STEP_COUNT = 3
 
+/** Uses the reader's regional variant of `language`, if the browser lists one. */
 function formatDate(isoDateTime: string, language: Language): string {
-  return new Date(isoDateTime).toLocaleDateString(language, { dateStyle: 'long' })
+  const locale = navigator.languages.find((tag) => tag.startsWith(`${language}-`)) ?? language
+  return new Date(isoDateTime).toLocaleDateString(locale, { dateStyle: 'long' })
 }
 
 /** A date-time without an offset is parsed as local time, so every reader sees the same day. */
@@ -40,12 +43,33 @@ function renderStep({ text, date }: SharedStep, iconPaths: readonly string[], la
   return [createIcon(iconPaths), createElement('div', [createElement('p', [text]), dateElement])]
 }
 
+/** Collapses the earlier steps, so that a long list does not push the feedback out of view. */
+function renderMetSteps(steps: SharedStep[], language: Language) {
+  const items = steps.map((step) =>
+    createElement('li', renderStep(step, CHECK_ICON_PATHS, language), 'step'),
+  )
+  const earlierItems = items.slice(VISIBLE_MET_STEP_COUNT)
+  const summary = `${VIEWER_WORDING[language].earlierSteps} (${earlierItems.length})`
+  return createElement(
+    'div',
+    [
+      createElement('ul', items.slice(0, VISIBLE_MET_STEP_COUNT)),
+      earlierItems.length > 0 &&
+        createElement('details', [
+          createElement('summary', [summary]),
+          createElement('ul', earlierItems),
+        ]),
+    ],
+    'card',
+  )
+}
+
 function renderGroup(title: string, ...children: Child[]) {
   return createElement('section', [createElement('h2', [title]), ...children])
 }
 
 function renderProfile(profile: ProfilePayload): Child[] {
-  const { language, currentStep, notes, omittedNoteCount } = profile
+  const { language, currentStep, metSteps, notes, omittedNoteCount } = profile
   const wording = VIEWER_WORDING[language]
   const currentStepCard =
     currentStep &&
@@ -54,9 +78,6 @@ function renderProfile(profile: ProfilePayload): Child[] {
       renderStep(currentStep, SECTION_ICON_PATHS.nextSteps, language),
       'card step current',
     )
-  const metSteps = profile.metSteps.map((step) =>
-    createElement('li', renderStep(step, CHECK_ICON_PATHS, language), 'step'),
-  )
   const themes = profile.themes.map(({ theme, count }) =>
     createElement('li', [`${theme} (${count})`]),
   )
@@ -64,7 +85,7 @@ function renderProfile(profile: ProfilePayload): Child[] {
 
   return [
     currentStepCard && renderGroup(wording.currentStep, currentStepCard),
-    metSteps.length > 0 && renderGroup(wording.metSteps, createElement('ul', metSteps, 'card')),
+    metSteps.length > 0 && renderGroup(wording.metSteps, renderMetSteps(metSteps, language)),
     themes.length > 0 && renderGroup(wording.themes, createElement('ul', themes, 'themes')),
     renderGroup(
       wording.feedback,

@@ -104,6 +104,14 @@ svg {
   stroke-linejoin: round;
 }
 
+summary {
+  margin-bottom: -4px;
+  padding: 10px 4px;
+  color: var(--accent);
+  font-weight: 600;
+  cursor: pointer;
+}
+
 button {
   margin-top: 8px;
   padding: 12px 24px;
@@ -216,6 +224,10 @@ button:active {
 
   h2 {
     break-after: avoid;
+  }
+
+  ::details-content {
+    content-visibility: visible;
   }
 
   .screen-only {

@@ -104,6 +104,21 @@ describe('content', () => {
     )
   })
 
+  it('collapses all but three met steps', async () => {
+    const notes = ['a', 'b', 'c', 'd', 'e'].map((id) =>
+      buildNote({ id, nextStepMetAt: getLocalNoon(8) }),
+    )
+    const page = await openProfile({ notes })
+    expect(await page.locator('li:visible').count()).toBe(3)
+    await page.getByText('Earlier steps (2)').click()
+    expect(await page.locator('li:visible').count()).toBe(5)
+  })
+
+  it("formats dates for the reader's region", async () => {
+    const page = await openProfile({}, { locale: 'en-GB' })
+    expect(await page.locator('h3').first().textContent()).toBe('8 January 2027')
+  })
+
   it('shows only one note for a note link', async () => {
     const page = await createPage()
     await page.goto(await publishNoteLink(createContext({ notes: NOTES }), 'note-2'))
@@ -169,6 +184,15 @@ describe('links', () => {
     await expectHeading(page, 'No connection')
     await page.getByRole('button', { name: 'Try again' }).click()
     await expectHeading(page, 'Maya Okafor')
+  })
+
+  it('reports no connection when the request stalls', async () => {
+    const page = await createPage()
+    await page.clock.install()
+    await page.route(/\?token=/, () => undefined)
+    await page.goto(UNKNOWN_LINK)
+    await page.clock.fastForward(30_000)
+    await expectHeading(page, 'No connection')
   })
 
   it("reports a failure in the browser's language", async () => {

@@ -7,6 +7,7 @@ export interface ViewerWording {
   feedback: string
   currentStep: string
   metSteps: string
+  earlierSteps: string
   themes: string
   noNotes: string
   /** `{count}` is replaced by the number of notes. */
@@ -28,6 +29,7 @@ export const VIEWER_WORDING: Record<Language, ViewerWording> = {
     feedback: 'Feedback',
     currentStep: 'Current next step',
     metSteps: 'Steps met',
+    earlierSteps: 'Earlier steps',
     themes: 'Recurring themes',
     noNotes: 'No feedback has been shared yet.',
     omittedNotes: 'Older notes not shown: {count}',
@@ -45,6 +47,7 @@ export const VIEWER_WORDING: Record<Language, ViewerWording> = {
     feedback: 'Comentarios',
     currentStep: 'Próximo paso actual',
     metSteps: 'Pasos logrados',
+    earlierSteps: 'Pasos anteriores',
     themes: 'Temas recurrentes',
     noNotes: 'Aún no hay comentarios.',
     omittedNotes: 'Notas anteriores no mostradas: {count}',
@@ -62,6 +65,7 @@ export const VIEWER_WORDING: Record<Language, ViewerWording> = {
     feedback: 'Appréciations',
     currentStep: 'Étape en cours',
     metSteps: 'Étapes franchies',
+    earlierSteps: 'Étapes précédentes',
     themes: 'Thèmes récurrents',
     noNotes: 'Pas encore d’appréciation.',
     omittedNotes: 'Anciennes appréciations non affichées\u00a0: {count}',
@@ -79,6 +83,7 @@ export const VIEWER_WORDING: Record<Language, ViewerWording> = {
     feedback: 'Rückmeldung',
     currentStep: 'Aktueller nächster Schritt',
     metSteps: 'Erreichte Schritte',
+    earlierSteps: 'Frühere Schritte',
     themes: 'Wiederkehrende Themen',
     noNotes: 'Es gibt noch keine Rückmeldung.',
     omittedNotes: 'Nicht angezeigte ältere Einträge: {count}',
@@ -102,6 +107,7 @@ export const VIEWER_WORDING: Record<Language, ViewerWording> = {
     feedback: '评语',
     currentStep: '当前目标',
     metSteps: '已达成的目标',
+    earlierSteps: '更早的目标',
     themes: '常见主题',
     noNotes: '暂无评语。',
     omittedNotes: '另有{count}条较早的评语未显示。',
@@ -119,6 +125,7 @@ export const VIEWER_WORDING: Record<Language, ViewerWording> = {
     feedback: '先生から',
     currentStep: '今の目標',
     metSteps: '達成した目標',
+    earlierSteps: '以前の目標',
     themes: 'よく出るテーマ',
     noNotes: '記録はまだありません。',
     omittedNotes: '以前の記録{count}件は省略されています。',

@@ -6,7 +6,6 @@ export const ADVICE = parsePhrases(`
   going|moving forward|forwards, from now|here on, in future, in the future, for next, for the next,
   in|on|for your|his|her|their next,
   next term|week|lesson|year|semester|quarter|session|draft|job|goal|target|challenge|task,
-  would|will|could|might|may benefit|help|profit|gain|strengthen|improve|boost|enhance|lift|support,
   would|will|could|might|may also|really|greatly|now|definitely|further|certainly benefit|help|improve,
   would be good|great|nice|useful|helpful|beneficial|wise|sensible|worthwhile|lovely to|if|for,
   would be to, would do well|you|him|her|them, would|will make,
@@ -30,7 +29,11 @@ export const ADVICE = parsePhrases(`
   i'm going to, i am going to, it may help, it helps to, the best way|thing to, one way to,
   thing to try|do, something to try|consider|think, i'd start|try|go|focus|spend|look|add|cut|use,
   he's|she's|you're to, needs now to, now need, advice be, tip be, the key|trick is to,
-  can improve|strengthen|boost|raise his|her|their|your|this|it
+  can improve|strengthen|boost|raise his|her|their|your|this|it,
+  be advised|requested|suggested|encouraged, a good|great|fun|useful|simple way to,
+  to focus|work on next, back up your|each|every|his|her,
+  would|will|might|may benefit|help|profit|gain|strengthen|improve|boost|enhance|lift|support,
+  could benefit|help|strengthen|boost|enhance|support, could improve by|his|her|their|your|this|it
 `)
 
 /** Wording that leans to advice: a time to act, or a predicted result. */

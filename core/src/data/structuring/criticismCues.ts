@@ -38,7 +38,13 @@ export const CRITICISM = [
   implausible irregular inflexible unwilling unkind unsafe unfair unhappy unprepared unfinished
   unstable untrue overly overlong overconfident overtime jeopardise impede deficient deficit regress
   relapse plateau lag digress conflate mix-up mix-ups slip-ups blunder oversight carelessness
-  sloppiness anxiety tearful ruin spoil clash disappear
+  sloppiness anxiety tearful ruin spoil clash disappear haste disarray disappointment disinclined
+  disconnected disjoint dishonest discourteous disorderly disregard dislike disinterest dissatisfied
+  annoyed annoying irritable bother fluctuate duplication duplicated misbehaviour misbehavior
+  misconduct rudeness laziness untidiness unwillingness impulsivity immaturity disobey defy refusal
+  apathy negligent neglectful reckless thoughtless inconsiderate inexact inconclusive illogically
+  deficiency inadequacy truant truancy suspended overdependent worsen lowered hindrance obstacle
+  troublesome nuisance boisterous rowdy moody sullen arrogant selfish sarcastic
 `),
   ...parsePhrases(`
   too, a bit|tad, not enough|yet|quite|always|fully, not so much, yet to,
@@ -96,7 +102,10 @@ export const CRITICISM = [
   struggles|struggled when, easily led|upset|discouraged|influenced, slow start|progress|pace,
   low score|grade|mark|test|quiz, late assignment|work|homework|submission, in late,
   with considerable|significant|much|constant|frequent support|help|assistance|guidance,
-  am|i'm|are|we're concerned, am|i'm|are|we're very|quite|increasingly concerned
+  am|i'm|are|we're concerned, am|i'm|are|we're very|quite|increasingly concerned,
+  area to strengthen|address|target, have fallen|dropped|declined|decreased,
+  after|past the deadline|due, sit out, opt out, more of a, demand attention|a, shy away,
+  could improve, habit of leaving|rushing|talking|calling|forgetting
 `),
 ]
 
@@ -109,12 +118,13 @@ export const MILD_CRITICISM = [
   mixed odd random heavy still sometimes occasionally somewhat slightly rather instead lose drop
   slip dip decline fade drag guess copied copies repeats chat chatting shout grab snatch argues
   pushes pushed hitting crash freeze collapse wobble blur flinch affect incident detention reminders
-  prompting jumps switches stops hardest tiny forced slower cries cried tears fight kick poke throws
-  threw vaguely assume dominate merely partial partly loosely dense lengthy cramp rigid limp crack
-  leak stall rattle squeak bleed spill broke broken delay doubt fear excuse blame phone negative
-  dispute conflict anecdotal fragment assertion generalisation colloquial slang jargon tangent
-  supervised supervision encouragement redirection drown overpower obscure restrict prevent limits
-  hurry coast sleepy apparently supposedly doodle giggle whisper chatter socialise interruption only
+  prompting jumps switches stops hardest tiny forced slower cries cried tears fight kick poke
+  vaguely assume dominate merely partial partly loosely dense lengthy cramp rigid limp crack leak
+  stall rattle squeak bleed spill broke broken delay doubt fear excuse blame phone negative dispute
+  conflict anecdotal fragment assertion generalisation colloquial slang jargon tangent supervised
+  supervision encouragement redirection drown overpower obscure restrict prevent limits hurry coast
+  sleepy apparently supposedly doodle giggle whisper chatter socialise interruption only below
+  minimum demanding reassurance assistance approaching emerging dated dependent setback repetition
 `),
   ...parsePhrases(`
   a little, a touch, the same, kind|sort of, with support|help|assistance|guidance,
@@ -140,4 +150,5 @@ export const FAULT_NOUNS = parseWords(`
 export const REVERSIBLE_FAULTS = parseWords(`
   problem issue gap late shy stuck upset lose drop slip guess shout argues wobble incident detention
   reminders prompting crash reverse cries tears fight copies chat freeze fear conflict dispute
+  difficult
 `)

@@ -23,7 +23,8 @@ export const RESOLVERS = parsePhrases(`
 /** The rest of the clause is background, so its cues count for less: "calm even when stuck". */
 export const BACKGROUND_MARKERS = parsePhrases(`
   when, whenever, if, despite, in spite of, even though|when|if|with|on|after, before, after, until,
-  so that, about, how, why, who, what, to avoid|prevent|correct|eliminate
+  so that, about, how, why, who, what, to avoid|prevent|correct|eliminate,
+  to improve his|her|their|your
 `)
 
 /** Phrases that contain a cue word but carry no judgement. The longest match hides the cue. */

@@ -76,7 +76,9 @@ export const PRAISE = [
   full of ideas|life|energy|detail|character, will be missed, will miss him|her|having|teaching|you,
   i am sure|confident|certain, i'm sure|confident|certain, will do well, will go far, will serve,
   bright future, ignores|ignored distractions, good luck, best wishes,
-  have a great|wonderful|lovely|good|happy|safe|fantastic summer|holiday|break|weekend, rock solid
+  have a great|wonderful|lovely|good|happy|safe|fantastic summer|holiday|break|weekend, rock solid,
+  not have asked|done|wished|hoped for|more|better, throws|threw himself|herself, unfazed,
+  to his|her|their potential|ability, to potential, thirst for
 `),
 ]
 
@@ -101,14 +103,16 @@ export const MILD_PRAISE = [
   genuine loyal modest humour humor variety rapport sportsmanship teamwork independence accept
   respects improvement growth grown increased meaningful constructive productive worthwhile
   beneficial suitable reasonable plausible feasible sustained rounded loves likes interested excited
-  enthused spotted noticed solved supports encourages strives retains acknowledges applies
+  enthused spotted noticed solved supports encourages strives retains acknowledges applies actively
+  seriously deserve
 `),
   ...parsePhrases(`
   on time|task|topic|target, in tune|time|detail|depth, make sense, join in, take part|turns,
   pick up, every time|lesson, all the way through, at grade level, able to, beginning|starting to,
   take responsibility|ownership, get along, pay attention, follow directions|instructions|rules,
   in order, hand up, to the letter, from memory, by heart, first time, on the ball, in character,
-  interest in, best behaviour|behavior, the gist, for fun|pleasure
+  interest in, best behaviour|behavior, the gist, for fun|pleasure,
+  challenging|difficult|hard|complex|tricky|demanding text|book|vocabulary|concept|idea
 `),
 ]
 
@@ -118,5 +122,8 @@ export const FAINT_PRAISE = parseWords(`
   create build produce label cite quote support link compare analyse evaluate recognise calculate
   check answer record plan choose select present provide add attempt keep handle lead make give read
   write count ask draw sing measure predict summarise retell interpret research revise practise
-  follow
+  follow sort classify order match name locate recall define discuss explore investigate observe
+  design construct compose perform communicate express respond develop learn study estimate multiply
+  subtract divide convert connect contribute offer suggest consider reflect justify infer organise
+  maintain meet cover address recite speak think engage take bring
 `)

@@ -95,6 +95,10 @@ describe('cues', () => {
     expectSections(sentence, { nextSteps: [sentence] })
   })
 
+  it('keeps a note without any cue out of strengths', () => {
+    expectSections('He naps at his desk.', { growthAreas: ['He naps at his desk.'] })
+  })
+
   it('keeps a sentence without a cue with the one before it', () => {
     expectSections('Commas are missing. Capitals as well.', {
       growthAreas: ['Commas are missing.', 'Capitals as well.'],

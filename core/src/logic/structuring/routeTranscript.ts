@@ -10,7 +10,7 @@ import { splitLines } from './splitSentences'
  */
 export function routeTranscript(transcript: string): Record<SectionKey, string[]> {
   const routed = mapSections<string[]>(() => [])
-  let previousSection: FeedbackSectionKey = 'strengths'
+  let previousSection: FeedbackSectionKey | undefined
 
   for (const blocks of extendHeadings(splitLines(transcript).map(parseLine))) {
     const headedSections = new Set(blocks.flatMap(({ heading }) => heading ?? []))

@@ -97,8 +97,9 @@ export function startsInstruction(tokens: TaggedTokens, index: number): boolean 
   if (isWordIn(token, ACTION_VERBS)) return !isSubject || !isWordIn(token, NOUN_LIKE_ACTION_VERBS)
   if (!next || token.hasPause || isSubject) return false
   if (!isWordIn(token, AMBIGUOUS_VERBS)) return isUnlistedImperative(tokens, index)
-  // A noun and its judgement, as in "answer correct", are not an instruction.
-  return !isContentWord(next) || !(isJudgement(next) || next.cue === 'mildPraise')
+  // A judged noun, as in "answer wrong" or "correct method", is not an instruction.
+  const isJudged = isJudgement(next) || [token.cue, next.cue].includes('mildPraise')
+  return !isContentWord(next) || !isJudged
 }
 
 /** An uninflected, unknown word before an object is taken for a verb: "sand the edges". */

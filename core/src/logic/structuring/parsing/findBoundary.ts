@@ -70,6 +70,7 @@ export function findBoundary(
 function startsContrast(tokens: TaggedTokens, index: number, clause: OpenClause): boolean {
   const word = tokens[index]?.word
   if (index === tokens.length - 1) return false
+  if (tokens[index + 1]?.word === 'also' && !hasJudgementAhead(tokens, index)) return false
   // Without a pause before them, these two usually end a clause: "not there yet", "good though".
   if (word === 'yet' || word === 'though') {
     return tokens[index - 1]?.hasPause === true && !tokens[index]?.hasPause

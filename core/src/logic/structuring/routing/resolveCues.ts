@@ -86,7 +86,7 @@ function precedesFault(tokens: TaggedTokens, start: number): boolean {
     if (token.isCueContinuation) continue
     if (isFormIn(token, FAULT_NOUNS)) return token.cue !== 'neutral'
     if (isReversible(token)) return !hasModifier
-    if (isFormIn(token, LIGHT_VERBS)) continue
+    if (isFormIn(token, LIGHT_VERBS) || isAdverb(token)) continue
     if (blocksNegation(token)) return false
     hasModifier ||= isContentWord(token)
   }

@@ -4,20 +4,21 @@ import {
   type FeedbackSectionKey,
   type SectionKey,
 } from '../../../domain/sections'
-import { assignSections } from './assignSections'
+import { assignSections, type ScoredClause } from './assignSections'
 import type { Block } from '../parsing/parseLine'
 import { isStatement, scoreClause, type Scores } from './scoreClause'
 import type { Clause } from '../parsing/splitClauses'
 
 /** Above every mild cue and below every strong one. */
 const HEADING_BONUS = 2.4
-/** A run-on clause with a lower score may be a relative clause: "the words you chose". */
-const MIN_RUN_ON_SENTENCE_SCORE = 1
+/** Below every mild cue and above every faint one. */
+const MIN_CUE_SCORE = 1
 
 interface BlockContext {
   /** The sections that have a heading of their own on this line. */
   headedSections: ReadonlySet<SectionKey>
-  previousSection: FeedbackSectionKey
+  /** The section of the last routed sentence, if there is one. */
+  previousSection: FeedbackSectionKey | undefined
 }
 
 export interface RoutedSentence {
@@ -44,7 +45,7 @@ function selectSections(
   if (heading === 'closing') return clauses.map(() => heading)
   if (!heading) {
     const scored = clauses.map(({ link, tokens }) => ({ link, scores: scoreClause(tokens) }))
-    return assignSections(scored, previousSection)
+    return assignSections(scored, previousSection ?? selectOpeningSection(scored))
   }
 
   const fixedCount = isHeadingStart ? countFirstSentenceClauses(clauses) : 0
@@ -53,6 +54,14 @@ function selectSections(
     scores: scoreUnderHeading(clause, heading, headedSections),
   }))
   return [...clauses.slice(0, fixedCount).map(() => heading), ...assignSections(scored, heading)]
+}
+
+/** Notes tend to open with praise, but text with no known judgement at all may be criticism. */
+function selectOpeningSection(clauses: readonly ScoredClause[]): FeedbackSectionKey {
+  const hasJudgement = clauses.some(
+    ({ scores }) => scores.strengths > 0 || scores.growthAreas >= MIN_CUE_SCORE,
+  )
+  return hasJudgement ? 'strengths' : 'growthAreas'
 }
 
 /**
@@ -81,5 +90,6 @@ function countFirstSentenceClauses(clauses: readonly Clause[]): number {
 function startsSentence({ isSentenceStart, link, tokens }: Clause): boolean {
   if (isSentenceStart) return true
   if (link !== 'independent' && link !== 'reference') return false
-  return Math.max(...Object.values(scoreClause(tokens))) >= MIN_RUN_ON_SENTENCE_SCORE
+  // A run-on clause without a cue may be a relative clause: "the words you chose".
+  return Math.max(...Object.values(scoreClause(tokens))) >= MIN_CUE_SCORE
 }

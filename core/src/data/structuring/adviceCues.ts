@@ -13,7 +13,7 @@ export const ADVICE = parsePhrases(`
   could|can|would be improved|strengthened|enhanced|extended by|with|if, can improve|help|extend by,
   might|may want|like|wish|try|consider|find, be worth, worth a|trying|doing|checking|looking,
   even better if, ebi, how|what about, why not, why don't you|we, see if,
-  have you tried|considered|thought, recommend, recommendation,
+  have you tried|considered|thought, recommend,
   i|we|would suggest|advise|urge|encourage|challenge|invite, advisable,
   i|we also|strongly|do suggest|advise|urge|encourage, my|one|a suggestion|advice|tip,
   be encouraged|advised|urged|invited|reminded to, be now|also|strongly encouraged|advised,
@@ -33,7 +33,8 @@ export const ADVICE = parsePhrases(`
   be advised|requested|suggested|encouraged, a good|great|fun|useful|simple way to,
   to focus|work on next, back up your|each|every|his|her,
   would|will|might|may benefit|help|profit|gain|strengthen|improve|boost|enhance|lift|support,
-  could benefit|help|strengthen|boost|enhance|support, could improve by|his|her|their|your|this|it
+  could benefit|help|strengthen|boost|enhance|support, could improve by|his|her|their|your|this|it,
+  my|one|a recommendation, priority now|is
 `)
 
 /** Wording that leans to advice: a time to act, or a predicted result. */

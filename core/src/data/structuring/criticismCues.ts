@@ -10,41 +10,41 @@ export const CRITICISM = [
   muddle jumbled confuse confusion garbled clumsy clunky awkward choppy disjointed stilted wordy
   waffle ramble repetitive repetitious monotone monotonous robotic dull bland boring superficial
   shallow simplistic sketchy patchy shaky wobbly wonky rusty sparse skimpy flimsy limited minimal
-  erratic sporadic forget forgetful omit omission overlook neglect ignore skip overuse
-  overcomplicate overwhelm overdue overreact plagiarism plagiarise cheat illegible illogical
-  inaccurate inaccuracy inadequate inappropriate inattentive inattention inaudible incoherent
-  incomplete inconsistent inconsistency incorrect ineffective inefficient insecure insufficient
-  imprecise impatient impolite impulsive immature invalid irrelevant irresponsible infrequent
-  inability unable unacceptable unsatisfactory unsure uncertain uneven unnecessary unanswered
-  unreadable unaware disorganised disengaged disrespectful disrupt disruptive disruption distract
-  distraction disturb interrupt blurt chatty talkative rude silly bossy aggressive defiant
-  argumentative fidget fidgety restless daydream mumble stumble falter hesitate hesitant reluctant
-  reluctance refuse resistant panic anxious nervous afraid timid frustrated frustration flustered
-  discouraged tantrum outburst meltdown sulk complain absent absence tardy tardiness lateness
-  misconception misunderstand misread misspell misspelt misuse miscount miscalculate misinterpret
-  mispronounce misplace misbehave mislabel misleading misjudge misquote contradict contradictory
-  detract undermine hinder hamper interfere suffer deteriorate slipped slipping dipped drift wander
-  stray fizzle waste smudge cramped cluttered crowded blurry abrupt redundant excessive reliant
-  lapse shortcoming problematic run-on off-task off-topic off-key one-sided lopsided iffy dodgy
-  neither guesswork afterthought downhill non-existent nonexistent muffled jumpy jerky shrill
-  squeaky scratchy breathy lumpy soggy burnt blotchy streaky crooked skewed distorted squashed
-  crammed scribbled scrawl chaotic haphazard slapdash convoluted verbose long-winded rambling
-  bloated cliché cliche clichéd formulaic derivative lifeless wooden half-hearted lacklustre
-  lackluster mediocre subpar substandard scant meagre meager cursory tenuous dubious questionable
-  ambiguous woolly fuzzy hazy outdated biased gabble stump baffle flounder fumble flub botch bungle
-  dawdle procrastinate slouch squabble bicker tease bully hog swear hurtful spiteful cheeky
-  disobedient stubborn apathetic indifferent complacent lethargic listless withdrawn distractible
-  distractibility disinterested intolerant insensitive indistinct incomprehensible indecipherable
-  implausible irregular inflexible unwilling unkind unsafe unfair unhappy unprepared unfinished
-  unstable untrue overly overlong overconfident overtime jeopardise impede deficient deficit regress
-  relapse plateau lag digress conflate mix-up mix-ups slip-ups blunder oversight carelessness
-  sloppiness anxiety tearful ruin spoil clash disappear haste disarray disappointment disinclined
-  disconnected disjoint dishonest discourteous disorderly disregard dislike disinterest dissatisfied
-  annoyed annoying irritable bother fluctuate duplication duplicated misbehaviour misbehavior
-  misconduct rudeness laziness untidiness unwillingness impulsivity immaturity disobey defy refusal
-  apathy negligent neglectful reckless thoughtless inconsiderate inexact inconclusive illogically
-  deficiency inadequacy truant truancy suspended overdependent worsen lowered hindrance obstacle
-  troublesome nuisance boisterous rowdy moody sullen arrogant selfish sarcastic
+  erratic sporadic forget forgetful omit omission overlook neglect ignore overuse overcomplicate
+  overwhelm overdue overreact plagiarism plagiarise cheat illegible illogical inaccurate inaccuracy
+  inadequate inappropriate inattentive inattention inaudible incoherent incomplete inconsistent
+  inconsistency incorrect ineffective inefficient insecure insufficient imprecise impatient impolite
+  impulsive immature invalid irrelevant irresponsible infrequent inability unable unacceptable
+  unsatisfactory unsure uncertain uneven unnecessary unanswered unreadable unaware disorganised
+  disengaged disrespectful disrupt disruptive disruption distract distraction disturb interrupt
+  blurt chatty talkative rude silly bossy aggressive defiant argumentative fidget fidgety restless
+  daydream mumble stumble falter hesitate hesitant reluctant reluctance refuse resistant panic
+  anxious nervous afraid timid frustrated frustration flustered discouraged tantrum outburst
+  meltdown sulk complain absent absence tardy tardiness lateness misconception misunderstand misread
+  misspell misspelt misuse miscount miscalculate misinterpret mispronounce misplace misbehave
+  mislabel misleading misjudge misquote contradict contradictory detract undermine hinder hamper
+  interfere suffer deteriorate slipped slipping dipped drift wander stray fizzle waste smudge
+  cramped cluttered crowded blurry abrupt redundant excessive reliant lapse shortcoming problematic
+  run-on off-task off-topic off-key one-sided lopsided iffy dodgy neither guesswork afterthought
+  downhill non-existent nonexistent muffled jumpy jerky shrill squeaky scratchy breathy lumpy soggy
+  burnt blotchy streaky crooked skewed distorted squashed crammed scribbled scrawl chaotic haphazard
+  slapdash convoluted verbose long-winded rambling bloated cliché cliche clichéd formulaic
+  derivative lifeless wooden half-hearted lacklustre lackluster mediocre subpar substandard scant
+  meagre meager cursory tenuous dubious questionable ambiguous woolly fuzzy hazy outdated biased
+  gabble stump baffle flounder fumble flub botch bungle dawdle procrastinate slouch squabble bicker
+  tease bully hog swear hurtful spiteful cheeky disobedient stubborn apathetic indifferent
+  complacent lethargic listless withdrawn distractible distractibility disinterested intolerant
+  insensitive indistinct incomprehensible indecipherable implausible irregular inflexible unwilling
+  unkind unsafe unfair unhappy unprepared unfinished unstable untrue overly overlong overconfident
+  overtime jeopardise impede deficient deficit regress relapse plateau lag digress conflate mix-up
+  mix-ups slip-ups blunder oversight carelessness sloppiness anxiety tearful ruin spoil clash
+  disappear haste disarray disappointment disinclined disconnected disjoint dishonest discourteous
+  disorderly disregard dislike disinterest dissatisfied annoyed annoying irritable bother fluctuate
+  duplication duplicated misbehaviour misbehavior misconduct rudeness laziness untidiness
+  unwillingness impulsivity immaturity disobey defy refusal apathy negligent neglectful reckless
+  thoughtless inconsiderate inexact inconclusive illogically deficiency inadequacy truant truancy
+  suspended overdependent worsen lowered hindrance obstacle troublesome nuisance boisterous rowdy
+  moody sullen arrogant selfish sarcastic skips skipped dismissive wane
 `),
   ...parsePhrases(`
   too, a bit|tad, not enough|yet|quite|always|fully, not so much, yet to,
@@ -105,7 +105,8 @@ export const CRITICISM = [
   am|i'm|are|we're concerned, am|i'm|are|we're very|quite|increasingly concerned,
   area to strengthen|address|target, have fallen|dropped|declined|decreased,
   after|past the deadline|due, sit out, opt out, more of a, demand attention|a, shy away,
-  could improve, habit of leaving|rushing|talking|calling|forgetting
+  could improve, habit of leaving|rushing|talking|calling|forgetting, been|keeps skipping,
+  exceed the word|page|time|limit
 `),
 ]
 
@@ -132,7 +133,7 @@ export const MILD_CRITICISM = [
   where is|are|was|were, where's, what happened, half the|of, on the short|slow|thin side,
   keeps|kept|keep forgetting|changing|switching|losing|dropping|talking|getting|leaving|stopping,
   come in early, quite|very|rather|pretty long|fast|small|general|broad|simple|similar|dark,
-  speed up, much more, talk over|during|while
+  speed up, much more, talk over|during|while, can be|become|get|seem
 `),
 ]
 

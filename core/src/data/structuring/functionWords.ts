@@ -32,7 +32,7 @@ export const AUXILIARIES = parseWords(`
 export const MODAL_VERBS = parseWords('would will might may could should')
 
 /** A clause does not end at one of these, even if adverbs follow. */
-export const NON_FINAL_WORDS = parseWords("to too not be been let's")
+export const NON_FINAL_WORDS = parseWords("to not be been let's")
 
 export const PREPOSITIONS = parseWords(`
   of to in on at for with from by about into onto as than like between during without within across
@@ -45,6 +45,9 @@ export const TOPIC_PREPOSITIONS = parseWords('of on into')
 
 /** Words that complete a phrasal verb. Unlike other prepositions, they can end a clause. */
 export const PARTICLES = parseWords('up out down back off away over through around ahead in')
+
+/** The particles that are seldom prepositions, so the word before one is likely to be a verb. */
+export const ADVERBIAL_PARTICLES = parseWords('up out down off')
 
 export const CONJUNCTIONS = parseWords('and or but so nor plus')
 
@@ -80,7 +83,7 @@ export const LINKING_VERBS = parseWords('be seem look sound feel get become rema
 /** Words whose complement can be a whole clause: "I think it works", "the way you explain". */
 export const CLAUSE_TAKING_WORDS = parseWords(`
   think know say said see tell show mean hope wish feel suggest recommend notice believe realise
-  prove ensure check remember forget assume argue like love sure glad pleased way seem thank as than
+  prove ensure check remember forget assume argue like love sure glad pleased seem thank as than
 `)
 
 export const CONTRAST_WORDS = parseWords('but however although though whereas except yet')
@@ -93,7 +96,7 @@ export const JOINING_WORDS = parseWords('and but however so')
 
 /** Determiners that can also end a clause: "I agree with her", "in question four". */
 export const STANDALONE_DETERMINERS = parseWords(`
-  her this one two three four five six ten more all
+  her this one two three four five six ten more all half both each
 `)
 
 /** A clause that opens with one of these cannot stand alone. */

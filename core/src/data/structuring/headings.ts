@@ -39,4 +39,6 @@ export const WORDS_AFTER_MENTION = parseWords(`
 `)
 
 /** Words that are dropped with the heading that they lead into: "and for next steps, …". */
-export const HEADING_LEAD_INS = parseWords('and now then so as for on to the your his her their')
+export const HEADING_LEAD_INS = parseWords(`
+  and now then so as for the your his her their
+`)

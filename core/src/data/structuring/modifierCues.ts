@@ -47,5 +47,6 @@ export const NEUTRAL_PHRASES = parsePhrases(`
   level of difficulty, and weaknesses, negative number|space|sign|integer, conflict resolution,
   only child, lot|loads|plenty|full|number|couple of, concerned, full stop, capital letter,
   times table, speech|question|quotation|exclamation mark, place value, topic sentence, eye contact,
-  word order|choice|count, on the other hand, best fit line
+  word order|choice|count, on the other hand, best fit line, the way you|he|she|they|it|you've|the,
+  mind you, at least, this week|term|quarter|semester|year|time|morning|half
 `)

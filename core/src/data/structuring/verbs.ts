@@ -24,7 +24,14 @@ export const ACTION_VERBS = parseWords(`
   verify visit volunteer wait walk watch wear weave weigh widen write exaggerate alternate allocate
   anticipate attach cross-check condense customise deliver differentiate download enter minimise
   maximise modify pronounce quantify reinforce rearrange recap recheck recalculate refactor rename
-  reserve signpost substantiate synthesise skim-read visualise utilise adhere
+  reserve signpost substantiate synthesise skim-read visualise utilise adhere align alter amend
+  assemble assign bake blow buy categorise classify compile consume dampen darken debug declare
+  decode derive detach dictate enlarge enrol equip erase exclude feed flatten fold generate glance
+  hang illustrate implement initiate inspect install isolate knead lengthen lighten loosen magnify
+  narrate negotiate obtain persist propose pursue rebuild recall recopy redesign re-do re-write
+  relearn release reposition reshape reshoot restart resume retest retry rinse rotate scrap seal
+  shake shuffle soften steer stir straighten streamline subtract sustain thicken tilt transfer undo
+  unplug whisk wrap
 `)
 
 /** The action verbs that can also open a subject: "focus in lessons has improved". */
@@ -41,7 +48,8 @@ export const AMBIGUOUS_VERBS = parseWords(`
   shade sign sketch slow sort space state step structure study support switch test tidy tie trace
   track train turn type warm work wash drive tuck kick pin paste post search shift slide spread
   squeeze stagger tap tick tune tweak upload wipe zoom file film chunk cycle dip face grip layer
-  lock merge narrow paint pitch rank rate shape shoot swing tally
+  lock merge narrow paint pitch rank rate shape shoot swing tally position prompt format smile taste
+  twist sand glue tape flag flesh rule hit knock pour rub sew signal stack tag touch
 `)
 
 /** Verbs that describe the student or the work and do not open an instruction. */
@@ -52,7 +60,11 @@ export const DESCRIPTIVE_VERBS = parseWords(`
   hesitate ignore interrupt jump know lack like lose love master miss muddle nail need notice omit
   overlook panic possess prefer receive recognise refuse rely remain require rush seem settle shine
   shout skip slip struggle suffer suggest tend understand wander want waste fit float fight stump
-  assume lag cry vanish belong consist differ suit reveal self-correct
+  assume lag cry vanish belong consist differ suit reveal self-correct affect agree annoy bore clash
+  collapse complain crash creep decline deteriorate dip dominate drown emerge exist falter fidget
+  fluctuate forgive freeze frustrate hurt impress imply interfere lapse lie mumble occur persuade
+  resemble ruin sag sink sleep smudge spoil squeak stray stumble succeed sway thrive undermine wane
+  weaken whisper win wobble worry
 `)
 
 /** Each entry is a base form followed by its irregular forms. */

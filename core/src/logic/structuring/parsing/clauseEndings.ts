@@ -1,4 +1,5 @@
 import {
+  ADVERBIAL_PARTICLES,
   CLAUSE_TAKING_WORDS,
   CONJUNCTIONS,
   DEGREE_ADVERBS,
@@ -33,6 +34,7 @@ export function canEndClause(tokens: TaggedTokens, index: number): boolean {
     return false
   }
   if (isWordIn(lastNonAdverb, NON_FINAL_WORDS)) return false
+  if (token?.word === 'too') return !isContentWord(tokens[index + 1])
   // In "spot on" and "coming on", "on" is not a preposition.
   if (token?.isCueContinuation && token.word === 'on') return token.cue === 'praise'
   if (isWordIn(token, PARTICLES, FINAL_ADVERBS, STANDALONE_DETERMINERS)) return true
@@ -46,7 +48,7 @@ export function canEndClause(tokens: TaggedTokens, index: number): boolean {
 export function isClearEnding(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   return (
-    isWordIn(token, FINAL_ADVERBS, OBJECT_PRONOUNS) ||
+    isWordIn(token, FINAL_ADVERBS, OBJECT_PRONOUNS, ADVERBIAL_PARTICLES) ||
     isAdverb(token) ||
     (isPredicative(tokens, index) && isContentWord(token) && !hasSuffix(token, 'ing'))
   )

@@ -1,10 +1,12 @@
 import {
+  ADVERBIAL_PARTICLES,
   AMBIGUOUS_PRONOUNS,
   DEFINITE_DETERMINERS,
   DETERMINERS,
   MODAL_VERBS,
   OBJECT_PRONOUNS,
   PREPOSITIONS,
+  STANDALONE_DETERMINERS,
   SUBJECT_PRONOUNS,
 } from '../../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS, DESCRIPTIVE_VERBS } from '../../../data/structuring/verbs'
@@ -40,6 +42,7 @@ import {
 } from './wordClasses'
 
 const MAX_GERUND_SUBJECT_LENGTH = 9
+const ADJECTIVE_SUFFIX = /(?:ic|al|ive|ed)$/
 
 /** Whether a clause starts at `index` with no punctuation or conjunction to mark it. */
 export function startsRunOnClause(tokens: TaggedTokens, index: number): boolean {
@@ -79,16 +82,22 @@ function startsRunOnInstruction(tokens: TaggedTokens, index: number): boolean {
   if (startsSuggestion(tokens, index)) return true
   if (isWordIn(token, ACTION_VERBS)) return startsInstruction(tokens, index)
 
-  const hasObject = isWordIn(token, AMBIGUOUS_VERBS)
-    ? (isWordIn(next, DETERMINERS, OBJECT_PRONOUNS) && next.word !== 'this') ||
-      ['up', 'out', 'down'].includes(next.word)
-    : isWordIn(next, OBJECT_PRONOUNS)
-  const followsEnding = isClearEnding(tokens, index - 1) || hasSuffix(tokens[index - 1], 's')
   return (
-    (hasObject || (followsEnding && isWordIn(next, PREPOSITIONS))) &&
+    hasVerbContext(tokens, index) &&
     startsInstruction(tokens, index) &&
     !startsStatement(tokens, index + 1)
   )
+}
+
+/** Whether its neighbours suggest that an ambiguous or unlisted word is a verb. */
+function hasVerbContext(tokens: TaggedTokens, index: number): boolean {
+  const next = tokens[index + 1]
+  if (isWordIn(next, OBJECT_PRONOUNS)) return true
+
+  const hasComplement = isWordIn(next, DETERMINERS, ADVERBIAL_PARTICLES) && next?.word !== 'this'
+  const followsEnding = isClearEnding(tokens, index - 1) || hasSuffix(tokens[index - 1], 's')
+  if (followsEnding) return hasComplement || isWordIn(next, PREPOSITIONS)
+  return hasComplement && isWordIn(tokens[index], AMBIGUOUS_VERBS)
 }
 
 function startsRunOnStatement(tokens: TaggedTokens, index: number): boolean {
@@ -97,18 +106,29 @@ function startsRunOnStatement(tokens: TaggedTokens, index: number): boolean {
   if (!startsStatement(tokens, index)) return false
   if (token?.word === 'you' || token?.word === 'there') return true
   if (takesObject(tokens, index - 1) || token?.word === 'that') return false
+  if (isWordIn(token, AMBIGUOUS_PRONOUNS)) {
+    return token?.cue !== 'neutral' && !startsInstruction(tokens, index + 1)
+  }
 
   const verbIndex = findVerbAfterSubject(tokens, index) ?? index
-  const verb = tokens[verbIndex]
+  if (isContentWord(token)) return startsBareSubject(tokens, index, verbIndex)
   // In "you forgot the units check them", the noun phrase is an object before an imperative.
-  if (!isContentWord(token))
-    return !(isWordIn(verb, ACTION_VERBS) && isFiniteVerb(tokens, index - 1))
-  // Without a determiner, the subject's first word is known only after a clear ending.
-  if (isClearEnding(tokens, index - 1)) return !isWordIn(verb, ACTION_VERBS) || isAuxiliary(verb)
+  const isObject = isWordIn(tokens[verbIndex], ACTION_VERBS) && isFiniteVerb(tokens, index - 1)
+  const isBareNumber = verbIndex === index + 1 && isWordIn(token, STANDALONE_DETERMINERS)
+  return !isObject && !isBareNumber
+}
+
+/** Without a determiner, a subject is taken to be the one or two words before its verb. */
+function startsBareSubject(tokens: TaggedTokens, index: number, verbIndex: number): boolean {
+  const verb = tokens[verbIndex]
+  if (startsInstruction(tokens, verbIndex)) return false
+  if (isClearEnding(tokens, index - 1)) return true
+
+  const canBeModifier =
+    endsNounPhrase(tokens, index - 1) || ADJECTIVE_SUFFIX.test(tokens[index]?.word ?? '')
   return (
-    verbIndex <= skipAdverbs(tokens, index, 1) + (endsNounPhrase(tokens, index - 1) ? 1 : 0) &&
-    (isAuxiliary(verb) || verb?.cue === 'need') &&
-    !startsInstruction(tokens, verbIndex) &&
+    verbIndex <= skipAdverbs(tokens, index, 1) + (canBeModifier ? 1 : 0) &&
+    (isAuxiliary(verb) || verb?.cue === 'need' || verb?.cue === 'criticism') &&
     isContentWord(tokens[index - 1]) &&
     !followsAttributiveCue(tokens, index)
   )
@@ -127,7 +147,10 @@ function startsGerundSubject(tokens: TaggedTokens, index: number): boolean {
 function startsDetachedNounPhrase(tokens: TaggedTokens, index: number): boolean {
   const previous = tokens[index - 1]
   const followsAdjective =
-    isPredicative(tokens, index - 1) && isContentWord(previous) && !hasSuffix(previous, 'ing')
+    isPredicative(tokens, index - 1) &&
+    isContentWord(previous) &&
+    !hasSuffix(previous, 'ing') &&
+    (!isVerb(previous) || hasSuffix(previous, 'ed'))
   return followsAdjective && isWordIn(tokens[index], DEFINITE_DETERMINERS)
 }
 

@@ -33,6 +33,7 @@ const BASE_FORM_EXCEPTIONS = new Map([
   ['willing', 'willing'],
   ['thing', 'thing'],
   ['only', 'only'],
+  ['lovely', 'lovely'],
 ])
 
 /** Lower-cases `text`, strips its outer punctuation and maps "-ize" spellings to "-ise". */

@@ -36,3 +36,9 @@ export class NewerFormatError extends Error {
     super(`Format version ${version} is newer than the supported version ${supportedVersion}`)
   }
 }
+
+export class CloudUnavailableError extends Error {
+  constructor() {
+    super('No Cloud service is configured')
+  }
+}

@@ -1,5 +1,4 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
-import { formatISO } from 'date-fns/formatISO'
 import type { Language } from '../../domain/language'
 import type { Note } from '../../domain/note'
 import type { Notebook } from '../../domain/notebook'
@@ -13,6 +12,7 @@ import {
   type SharedStep,
 } from '../../domain/sharedPayload'
 import type { Student } from '../../domain/student'
+import { toCalendarDate } from '../dates'
 import { findCurrentStepNote, listMetStepNotes } from '../followUp'
 import { formatFullName } from '../names'
 import { fillPlaceholders } from '../placeholders'
@@ -37,14 +37,10 @@ export function buildPayloadHeader(notebook: Notebook, student: Student): Payloa
   }
 }
 
-function formatCalendarDate(timestamp: number): string {
-  return formatISO(timestamp, { representation: 'date' })
-}
-
 function toSharedNote(notebook: Notebook, note: Note, language: Language): SharedNote {
   const { assignmentId, sections, tone } = note.content
   return {
-    date: formatCalendarDate(note.createdAt),
+    date: toCalendarDate(note.createdAt),
     assignmentTitle: findById(notebook.assignments, assignmentId)?.title,
     sections: fillPlaceholders(sections, tone, language),
   }
@@ -53,7 +49,7 @@ function toSharedNote(notebook: Notebook, note: Note, language: Language): Share
 function toSharedStep(note: Note): SharedStep {
   return {
     text: note.content.sections.nextSteps,
-    date: formatCalendarDate(note.nextStepMetAt ?? note.createdAt),
+    date: toCalendarDate(note.nextStepMetAt ?? note.createdAt),
   }
 }
 

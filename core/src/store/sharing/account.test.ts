@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest'
 import { createSharingContext } from '../../../../test/fakes/cloud'
 import { getStatus, NOTE_ID, STUDENT_ID } from '../../../../test/support/sharing'
 import { EMPTY_NOTEBOOK } from '../../domain/notebook'
-import { listOnlineRecords } from '../../logic/sharing/onlineRecords'
+import { listOnlineShares } from '../../logic/sharing/onlineShares'
 import { deleteAccount, signOut, stopSharingEverything } from './account'
 import { publishNoteLink, publishProfile } from './publish'
 
@@ -18,7 +18,7 @@ beforeEach(async () => {
 it.each(OPERATIONS)('%s marks every share as unpublished', async (_name, runOperation) => {
   await runOperation(context)
   expect(getStatus(context)).toBe('notShared')
-  expect(listOnlineRecords(context.store.getNotebook(), { studentIds: [STUDENT_ID] })).toEqual([])
+  expect(listOnlineShares(context.store.getNotebook())).toEqual([])
 })
 
 it.each(OPERATIONS)(

@@ -1,14 +1,9 @@
-import type { Notebook } from '../../domain/notebook'
 import { awaitResponse } from '../../logic/sharing/cloudTimeout'
-import { listOnlineRecords, type OnlineRecord } from '../../logic/sharing/onlineRecords'
+import { listOnlineShares } from '../../logic/sharing/onlineShares'
 import { markOwnedSharesUnpublished } from '../../logic/sharing/shares'
 import { runExclusively, type SharingContext } from './context'
 import { deleteRecords } from './recordWrites'
 import { openSession } from './session'
-
-function listAllOnlineRecords(notebook: Notebook): OnlineRecord[] {
-  return listOnlineRecords(notebook, { studentIds: notebook.students.map(({ id }) => id) })
-}
 
 export async function signIn(context: SharingContext): Promise<void> {
   await runExclusively(context, () => openSession(context))
@@ -29,7 +24,7 @@ export function stopSharingEverything(context: SharingContext): Promise<void> {
     await awaitResponse(cloud.deleteAllRecords())
     await store.commit((notebook) => markOwnedSharesUnpublished(notebook, session.account.uid))
     // The remaining shares have another owner or, after a restore, an unknown one.
-    await deleteRecords(session, listAllOnlineRecords(store.getNotebook()))
+    await deleteRecords(session, listOnlineShares(store.getNotebook()))
   })
 }
 

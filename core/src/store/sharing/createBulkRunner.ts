@@ -4,8 +4,8 @@ import { hasFailureReason } from '../../domain/sharingError'
 
 const MAX_CONCURRENT_REQUESTS = 10
 
-export type TaskResult =
-  | { outcome: 'done' }
+export type TaskResult<Value> =
+  | { outcome: 'done'; value: Value }
   /** For `notAttempted`, `error` is the connection failure that stopped the run. */
   | { outcome: 'failed' | 'notAttempted'; error: unknown }
 
@@ -17,12 +17,11 @@ export function createBulkRunner() {
   const semaphore = new Semaphore(MAX_CONCURRENT_REQUESTS)
   let connectionError: unknown
 
-  return async function runTask(task: () => Promise<void>): Promise<TaskResult> {
+  return async function runTask<Value>(task: () => Promise<Value>): Promise<TaskResult<Value>> {
     await semaphore.acquire()
     try {
       if (connectionError) return { outcome: 'notAttempted', error: connectionError }
-      await task()
-      return { outcome: 'done' }
+      return { outcome: 'done', value: await task() }
     } catch (error) {
       if (error instanceof OfflineError || hasFailureReason(error, 'timeout')) {
         connectionError = error

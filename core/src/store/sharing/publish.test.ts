@@ -121,7 +121,13 @@ describe('publishProfiles', () => {
     const results = await publishProfiles(context, studentIds, (count) =>
       completedCounts.push(count),
     )
-    expect(results).toEqual(studentIds.map((studentId) => ({ studentId, outcome: 'done' })))
+    expect(results).toEqual(
+      studentIds.map((studentId) => ({
+        studentId,
+        outcome: 'done',
+        value: { omittedNoteCount: 0 },
+      })),
+    )
     expect(completedCounts).toEqual(range(1, 31))
     expect(context.cloud.records.size).toBe(30)
   })

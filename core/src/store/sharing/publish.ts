@@ -9,24 +9,30 @@ import { createBulkRunner, type TaskResult } from './createBulkRunner'
 import { uploadRecord } from './recordWrites'
 import { openPublishingSession, type Session } from './session'
 
-export type PublishResult = { studentId: string } & (TaskResult | { outcome: 'skipped' })
+interface UploadSummary {
+  omittedNoteCount: number
+}
 
-async function uploadProfile(session: Session, studentId: string): Promise<void> {
+export type PublishResult = { studentId: string } & (
+  TaskResult<UploadSummary> | { outcome: 'skipped' }
+)
+
+async function uploadProfile(session: Session, studentId: string): Promise<UploadSummary> {
   const notebook = session.store.getNotebook()
   const now = session.runtime.getTime()
   const student = findById(notebook.students, studentId)
   if (!student) throw new SharingError('notShareable')
-  await uploadRecord(session, student.share, {
-    payload: buildProfilePayload(notebook, student, now),
-    fingerprint: computeProfileFingerprint(notebook, student, now),
-  })
+  const payload = buildProfilePayload(notebook, student, now)
+  const fingerprint = computeProfileFingerprint(notebook, student, now)
+  await uploadRecord(session, student.share, { payload, fingerprint })
+  return { omittedNoteCount: payload.omittedNoteCount }
 }
 
 /** Publishes or updates one profile, even if it was revoked. */
-export function publishProfile(context: SharingContext, studentId: string): Promise<void> {
-  return runExclusively(context, async () => {
-    await uploadProfile(await openPublishingSession(context), studentId)
-  })
+export function publishProfile(context: SharingContext, studentId: string): Promise<UploadSummary> {
+  return runExclusively(context, async () =>
+    uploadProfile(await openPublishingSession(context), studentId),
+  )
 }
 
 /**

@@ -3,7 +3,6 @@ import type { Share } from '../../domain/share'
 import type { SharedPayload } from '../../domain/sharedPayload'
 import { hasFailureReason, SharingError } from '../../domain/sharingError'
 import { awaitResponse } from '../../logic/sharing/cloudTimeout'
-import type { OnlineRecord } from '../../logic/sharing/onlineRecords'
 import { encodePayload, MAX_PAYLOAD_BYTE_COUNT } from '../../logic/sharing/payload'
 import { findShare, UNPUBLISHED_STATE } from '../../logic/sharing/shares'
 import type { RecordUpload } from '../../ports/cloud'
@@ -86,15 +85,15 @@ export async function deleteRecord(
   await commitSharePatch(session, share.token, { ...UNPUBLISHED_STATE, ...patch })
 }
 
-/** Deletes as many of `records` as it can, then rejects with the first failure, if any. */
+/** Deletes as many records as it can, then rejects with the first failure, if any. */
 export async function deleteRecords(
   session: Session,
-  records: OnlineRecord[],
+  shares: Share[],
   patch?: Partial<Share>,
 ): Promise<void> {
   const runTask = createBulkRunner()
   const results = await Promise.all(
-    records.map(({ share }) => runTask(() => deleteRecord(session, share, patch))),
+    shares.map((share) => runTask(() => deleteRecord(session, share, patch))),
   )
   for (const result of results) {
     if (result.outcome === 'failed') throw result.error

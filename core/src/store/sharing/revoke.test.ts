@@ -10,10 +10,11 @@ import {
 } from '../../../../test/support/sharing'
 import { OfflineError } from '../../domain/errors'
 import { deriveToken } from '../../logic/sharing/createShare'
+import { deleteStudents } from '../students'
 import { signOut } from './account'
 import { commitSharePatch } from './context'
 import { publishNoteLink, publishProfile } from './publish'
-import { resetProfileCode, revokeProfile, revokeRecords } from './revoke'
+import { resetProfileCode, revokeProfile, revokeRemovedShares } from './revoke'
 
 let context
 beforeEach(() => {
@@ -93,26 +94,28 @@ describe('resetProfileCode', () => {
   })
 })
 
-describe('revokeRecords', () => {
+describe('revokeRemovedShares', () => {
+  const deleteFirstStudent = (notebook) => deleteStudents(notebook, [STUDENT_ID])
+
   it('deletes the profile and the note links of the selected student only', async () => {
     await publishProfile(context, STUDENT_ID)
     await publishNoteLink(context, NOTE_ID)
     await publishProfile(context, 'student-2')
-    await revokeRecords(context, { studentIds: [STUDENT_ID] })
+    await revokeRemovedShares(context, deleteFirstStudent)
     const otherToken = context.store.getNotebook().students[1].share.token
     expect([...context.cloud.records.keys()]).toEqual([otherToken])
   })
 
   it('works offline when nothing was shared', async () => {
     context.network = OFFLINE_NETWORK
-    await revokeRecords(context, { studentIds: [STUDENT_ID], noteIds: [NOTE_ID] })
+    await revokeRemovedShares(context, deleteFirstStudent)
     expect(context.cloud.requests).toEqual([])
   })
 
   it('also deletes a record whose publish had only just started', async () => {
     await Promise.all([
       publishProfile(context, STUDENT_ID),
-      revokeRecords(context, { studentIds: [STUDENT_ID] }),
+      revokeRemovedShares(context, deleteFirstStudent),
     ])
     expect(context.cloud.records.size).toBe(0)
   })

@@ -1,7 +1,8 @@
 import type { Share } from '../../domain/share'
 import { getById } from '../../logic/records'
 import { createShare } from '../../logic/sharing/createShare'
-import { listOnlineRecords, type RecordSelection } from '../../logic/sharing/onlineRecords'
+import { listRemovedShares } from '../../logic/sharing/onlineShares'
+import type { NotebookChange } from '../../ports/notebookStore'
 import { commitSharePatch, runExclusively, type SharingContext } from './context'
 import { deleteRecord, deleteRecords } from './recordWrites'
 import { openSession } from './session'
@@ -30,18 +31,22 @@ export function resetProfileCode(context: SharingContext, studentId: string): Pr
   return unpublishProfile(context, studentId, { secret, token, key })
 }
 
-/**
- * Call this before deleting students or notes, even if none is listed as online: it also waits for
- * uploads in progress. Needs no network or sign-in unless a selected record may be online.
- */
-export function revokeRecords(context: SharingContext, selection: RecordSelection): Promise<void> {
+/** Call before committing `change`. Needs no network or sign-in unless it removes an online share. */
+export function revokeRemovedShares(
+  context: SharingContext,
+  change: NotebookChange,
+): Promise<void> {
   return runExclusively(context, async () => {
-    const records = listOnlineRecords(context.store.getNotebook(), selection)
-    if (records.length === 0) return
-    await deleteRecords(await openSession(context), records, { isRevoked: true })
+    const shares = listRemovedShares(context.store.getNotebook(), change)
+    if (shares.length > 0)
+      await deleteRecords(await openSession(context), shares, { isRevoked: true })
   })
 }
 
 export function revokeNoteLink(context: SharingContext, noteId: string): Promise<void> {
-  return revokeRecords(context, { noteIds: [noteId] })
+  return runExclusively(context, async () => {
+    const { share } = getById(context.store.getNotebook().notes, noteId)
+    if (share?.mayBeOnline)
+      await deleteRecord(await openSession(context), share, { isRevoked: true })
+  })
 }

@@ -20,6 +20,11 @@ export interface LabelStock extends PageGrid {
 export const LABEL_STOCK_IDS = ['5160', '5163', 'L7160', 'L7163'] as const
 export type LabelStockId = (typeof LABEL_STOCK_IDS)[number]
 
+export const DEFAULT_LABEL_STOCK_IDS: Record<PaperSize, LabelStockId> = {
+  a4: 'L7163',
+  letter: '5163',
+}
+
 export const LABEL_STOCKS: Record<LabelStockId, LabelStock> = {
   '5160': {
     paperSize: 'letter',

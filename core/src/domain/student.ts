@@ -14,6 +14,8 @@ export const studentSchema = z.object({
   externalId: z.string().optional(),
   /** The family's language. Overrides `Settings.exportLanguage`. */
   language: z.enum(LANGUAGES).optional(),
+  /** The teacher's edit of the report draft, kept until they redraft. Never published. */
+  reportEdit: z.object({ text: z.string(), editedAt: timestampSchema }).optional(),
   share: shareSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

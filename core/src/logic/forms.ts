@@ -35,3 +35,18 @@ export const assignmentFormSchema = z.object({
   dueDate: defineUnsettable(calendarDateSchema),
   description: defineOptionalText(MAX_LENGTH.assignmentDescription),
 })
+
+export const reportFormSchema = z
+  .object({
+    fromDate: calendarDateSchema,
+    toDate: calendarDateSchema,
+    characterLimit: z
+      .string()
+      .trim()
+      .regex(/^[1-9]\d{0,4}$/, wording.reports.limitInvalid)
+      .transform(Number),
+  })
+  .refine(({ fromDate, toDate }) => fromDate <= toDate, {
+    path: ['toDate'],
+    error: wording.reports.rangeInvalid,
+  })

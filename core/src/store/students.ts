@@ -55,6 +55,18 @@ export function moveStudent(
   return removeBatchSteps(moved, new Set([studentId]))
 }
 
+/** Pass `undefined` as `text` to return to the generated report draft. */
+export function setReportEdit(
+  notebook: Notebook,
+  studentId: string,
+  text: string | undefined,
+  now: number,
+): Notebook {
+  return patchStudent(notebook, studentId, {
+    reportEdit: text === undefined ? undefined : { text, editedAt: now },
+  })
+}
+
 export function deleteStudents(notebook: Notebook, studentIds: readonly string[]): Notebook {
   const deletedIds = new Set(studentIds)
   return {

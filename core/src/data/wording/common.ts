@@ -54,7 +54,7 @@ export const storage = {
   newerVersionHint: 'A newer version saved this notebook. Nothing was changed.',
   autosaveFailed:
     "Your latest changes aren't saved yet. Free up space on this phone, then try again.",
-  saveFailed: "That couldn't be saved. Check that this phone has free space.",
+  saveFailed: "That couldn't be saved. Check that this phone has free space, then try again.",
   unreadableTitle: 'Damaged records',
   unreadableDetails:
     'They are kept on this phone exactly as they were found, and everything else opened as usual. Notes whose student was lost are in a recovered class. You can restore a backup, or save the damaged records to a file. That file is not encrypted.',

@@ -1,4 +1,3 @@
-import { formatISO } from 'date-fns/formatISO'
 import { compact } from 'es-toolkit'
 import { DOCUMENT_WORDING } from '../../data/documentWording'
 import { SECTION_LABELS } from '../../data/sectionLabels'
@@ -9,6 +8,7 @@ import { SECTION_KEYS } from '../../domain/sections'
 import type { PaperSize } from '../../domain/settings'
 import type { Student } from '../../domain/student'
 import type { PrintableDocument } from '../../ports/files'
+import { toCalendarDate } from '../dates'
 import { formatFullName } from '../names'
 import { fillPlaceholders } from '../placeholders'
 import { getExportLanguage, listFinalNotes } from '../queries'
@@ -24,7 +24,7 @@ export function buildNoteSheet(
 ): PrintableDocument {
   const note = getById(notebook.notes, noteId)
   const sheet = createNoteSheet(notebook, getById(notebook.students, note.studentId), note)
-  const date = formatISO(note.createdAt, { representation: 'date' })
+  const date = toCalendarDate(note.createdAt)
   return createSheetDocument({
     titleParts: [sheet.title, sheet.studentName, date],
     paperSize,

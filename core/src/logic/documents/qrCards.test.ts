@@ -10,10 +10,9 @@ const STUDENTS = Array.from({ length: 9 }, (_, index) =>
   buildStudent({ id: `student-${index}`, lastName: `Number${index}` }),
 )
 
-const buildCards = (students, studentIds = students.map(({ id }) => id)) =>
+const buildCards = (students) =>
   buildQrCards(buildNotebook({ students }), {
     classId: 'class-1',
-    studentIds,
     viewerUrl: VIEWER_URL,
     paperSize: 'a4',
   })
@@ -25,8 +24,8 @@ describe('buildQrCards', () => {
     expect(pages.map((page) => page.match(/Number\d/g).length)).toEqual([8, 1])
   })
 
-  it('prints the selected students in register order', () => {
-    expect(buildCards(STUDENTS, ['student-5', 'student-2']).html.match(/Number\d/g)).toEqual([
+  it('prints students in register order', () => {
+    expect(buildCards([STUDENTS[5], STUDENTS[2]]).html.match(/Number\d/g)).toEqual([
       'Number2',
       'Number5',
     ])

@@ -46,25 +46,23 @@ hr { margin: 0.8em 0 0.3em; border: 0; border-top: thin solid ${LIGHT_PALETTE.di
 interface QrCardOptions {
   classId: string
   /** The students of the class who get a card. Cards are printed in register order. */
-  studentIds: readonly string[]
   viewerUrl: string
   paperSize: PaperSize
 }
 
-/** Cards to cut out and send home. Throws if `studentIds` selects no student. */
+/** Cards to cut out and send home. Throws if the class has no student. */
 export function buildQrCards(
   notebook: Notebook,
-  { classId, studentIds, viewerUrl, paperSize }: QrCardOptions,
+  { classId, viewerUrl, paperSize }: QrCardOptions,
 ): PrintableDocument {
-  const selectedIds = new Set(studentIds)
   const { qrCardsTitle } = DOCUMENT_WORDING[notebook.settings.exportLanguage]
   return createGridDocument({
     titleParts: [qrCardsTitle, getById(notebook.classes, classId).name],
     grid: centerGrid(paperSize),
     css: CARD_CSS,
-    cells: listStudents(notebook, classId)
-      .filter((student) => selectedIds.has(student.id))
-      .map((student) => renderCard(notebook, student, viewerUrl)),
+    cells: listStudents(notebook, classId).map((student) =>
+      renderCard(notebook, student, viewerUrl),
+    ),
   })
 }
 

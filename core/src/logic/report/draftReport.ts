@@ -15,7 +15,7 @@ export interface ReportComment {
   text: string
 }
 
-interface ReportOptions {
+export interface ReportOptions {
   /** Inclusive local dates, as `YYYY-MM-DD`. */
   fromDate: string
   toDate: string

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native'
+import { wording } from '@saywell/core/data/wording'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import { type ReactNode, useEffect, useRef } from 'react'
+import { ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { CONTENT_COLUMN, createStyles, SPACING } from '../app/theme'
+import { Header, type HeaderProps } from './Header'
+import { SaveFailureBanner } from './SaveFailureBanner'
+import { Snackbar } from './Snackbar'
+
+/** Lets the last item scroll clear of the snackbar and the floating button. */
+export const SCROLL_END_PADDING = 104
+
+export interface ScreenProps extends Omit<HeaderProps, 'backAction'> {
+  children: ReactNode
+  /** A `stack` screen has a back button. A `tab` screen leaves the bottom inset to the tab bar. */
+  placement?: 'stack' | 'tab' | 'root'
+  /** Pass false if `children` is a list that scrolls by itself. */
+  isScrollable?: boolean
+  /** The content scrolls back to the top whenever this changes. */
+  scrollResetKey?: string
+  /** Pinned under the thumb and above the keyboard. */
+  footer?: ReactNode
+  floatingButton?: ReactNode
+}
+
+/** Owns the header, safe area, keyboard avoidance and scrolling of every screen. */
+export function Screen({
+  children,
+  placement = 'stack',
+  isScrollable = true,
+  scrollResetKey,
+  footer,
+  floatingButton,
+  ...header
+}: ScreenProps) {
+  const styles = useStyles()
+  const navigation = useNavigation()
+  const insets = useSafeAreaInsets()
+  const bottomInset = placement === 'tab' ? 0 : insets.bottom
+  const backAction = {
+    icon: ArrowLeft,
+    label: wording.common.back,
+    onPress: () => navigation.goBack(),
+  }
+  const scrollView = useRef<ScrollView>(null)
+  useEffect(() => {
+    if (scrollResetKey !== undefined) scrollView.current?.scrollTo({ y: 0, animated: false })
+  }, [scrollResetKey])
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <Header {...header} backAction={placement === 'stack' ? backAction : undefined} />
+      <SaveFailureBanner />
+      <View style={styles.body}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <View style={styles.overlay}>
+          {floatingButton}
+          <Snackbar />
+        </View>
+      </View>
+      <View style={[Boolean(footer) && styles.footerBand, { paddingBottom: bottomInset }]}>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  body: { flex: 1 },
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    paddingBottom: SCROLL_END_PADDING,
+  },
+  overlay: {
+    ...CONTENT_COLUMN,
+    position: 'absolute',
+    bottom: 0,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  footerBand: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
+  footer: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+}))

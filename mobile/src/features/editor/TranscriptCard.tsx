@@ -1,0 +1,44 @@
+import { wording } from '@saywell/core/data/wording'
+import { setTranscript } from '@saywell/core/logic/notes/content'
+import { useApp } from '../../store/useApp'
+import { Card } from '../../ui/Card'
+import { Column } from '../../ui/layout'
+import { Text } from '../../ui/Text'
+import { TextInput } from '../../ui/TextInput'
+import { RecordingRow } from '../recording/RecordingRow'
+import type { NoteEditorModel } from './useNoteEditor'
+
+export function TranscriptCard({ editor }: { editor: NoteEditorModel }) {
+  const { structurer, transcriber } = useApp()
+  const { note, content, editContent, isReadOnly } = editor
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="overline" color="textMuted">
+          {wording.notes.transcript}
+        </Text>
+        <TextInput
+          label={wording.notes.transcript}
+          placeholder={
+            transcriber ? wording.notes.transcriptPlaceholder : wording.notes.typingPlaceholder
+          }
+          value={content.transcript}
+          onChangeText={(text) => editContent((current) => setTranscript(current, text))}
+          onBlur={() => void structurer.structureChanges(note.id)}
+          readOnly={isReadOnly}
+          multiline
+          isBorderless
+        />
+        {content.recordings.map((recording, index) => (
+          <RecordingRow
+            key={recording.fileName}
+            noteId={note.id}
+            recording={recording}
+            ordinal={index + 1}
+            isReadOnly={isReadOnly}
+          />
+        ))}
+      </Column>
+    </Card>
+  )
+}

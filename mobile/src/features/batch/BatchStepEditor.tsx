@@ -1,0 +1,77 @@
+import { wording } from '@saywell/core/data/wording'
+import type { Batch, BatchStep } from '@saywell/core/domain/batch'
+import { formatBatchProgress } from '@saywell/core/logic/batchSummary'
+import { findById } from '@saywell/core/logic/records'
+import { advanceBatch, setBatchStepIndex } from '@saywell/core/store/batch'
+import { saveBatchStep } from '@saywell/core/store/saveNotes'
+import StepBack from 'lucide-react-native/icons/step-back'
+import { compact } from 'es-toolkit'
+import { useAction } from '../../app/useAction'
+import { useApp } from '../../store/useApp'
+import { Button } from '../../ui/Button'
+import { Column, Row } from '../../ui/layout'
+import { ProgressBar } from '../../ui/ProgressBar'
+import { Text } from '../../ui/Text'
+import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard'
+import { NoteEditor } from '../editor/NoteEditor'
+import { useNoteEditor } from '../editor/useNoteEditor'
+import { useNoteMenuAction } from '../editor/useNoteMenuAction'
+
+function SkipButton({ step }: { step: BatchStep }) {
+  const { store } = useApp()
+  const isGuarded = useDoubleTapGuard()
+  return (
+    <Button
+      variant="secondary"
+      label={wording.common.skip}
+      isDisabled={isGuarded}
+      onPress={() => store.update((notebook) => advanceBatch(notebook, step.noteId, step))}
+      isFlexible
+    />
+  )
+}
+
+export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep }) {
+  const app = useApp()
+  const { assignmentId, tone, stepIndex } = batch
+  const editor = useNoteEditor({ id: step.noteId, studentId: step.studentId, assignmentId, tone })
+  const { assignments, classes } = editor.notebook
+  const menuAction = useNoteMenuAction(editor.note)
+  const saveAction = useAction(() => saveBatchStep(app, step.noteId))
+  const progressLabel = formatBatchProgress(batch)
+  const previousAction = {
+    icon: StepBack,
+    label: wording.batch.previous,
+    onPress: () => app.store.update((notebook) => setBatchStepIndex(notebook, stepIndex - 1)),
+  }
+
+  return (
+    <NoteEditor
+      editor={editor}
+      subtitle={wording.common.joinDetails(
+        findById(assignments, assignmentId)?.title,
+        findById(classes, batch.classId)?.name,
+      )}
+      actions={compact([editor.isStored && menuAction, stepIndex > 0 && previousAction])}
+      toolbar={
+        <Row gap="md">
+          <Column isFlexible>
+            <ProgressBar label={progressLabel} value={stepIndex + 1} max={batch.steps.length} />
+          </Column>
+          <Text aria-live="polite" variant="label" color="textMuted" isTabular>
+            {progressLabel}
+          </Text>
+        </Row>
+      }
+      secondaryButton={<SkipButton key={step.noteId} step={step} />}
+      primaryButton={
+        <Button
+          label={wording.batch.saveAndNext}
+          isDisabled={!editor.isStored}
+          onPress={saveAction.run}
+          isFlexible
+        />
+      }
+    />
+  )
+}

@@ -1,16 +1,8 @@
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
 import { chromium } from '@playwright/test'
 import { afterAll, onTestFinished } from 'vitest'
+import { findChromium } from '../../test/support/chromium'
 
-const findChromium = () =>
-  process.env.PATH.split(delimiter)
-    .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => join(directory, name)))
-    .find(existsSync)
-
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-})
+const browser = await chromium.launch({ executablePath: findChromium() })
 afterAll(() => browser.close())
 
 /** A page in a new browser context, closed at the end of the test. */

@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
+
+export function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(delimiter)
+      .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => join(directory, name)))
+      .find(existsSync)
+  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set')
+  return executablePath
+}

@@ -34,7 +34,7 @@ export const ADVICE = parsePhrases(`
   to focus|work on next, back up your|each|every|his|her,
   would|will|might|may benefit|help|profit|gain|strengthen|improve|boost|enhance|lift|support,
   could benefit|help|strengthen|boost|enhance|support, could improve by|his|her|their|your|this|it,
-  my|one|a recommendation, priority now|is
+  my|one|a recommendation, priority now|is, feel free to
 `)
 
 /** Wording that leans to advice: a time to act, or a predicted result. */

@@ -125,7 +125,7 @@ export const MILD_CRITICISM = [
   conflict anecdotal fragment assertion generalisation colloquial slang jargon tangent supervised
   supervision encouragement redirection drown overpower obscure restrict prevent limits hurry coast
   sleepy apparently supposedly doodle giggle whisper chatter socialise interruption only below
-  minimum demanding reassurance assistance approaching emerging dated dependent setback repetition
+  minimum demanding reassurance assistance approaching emerging dated dependent repetition arbitrary
 `),
   ...parsePhrases(`
   a little, a touch, the same, kind|sort of, with support|help|assistance|guidance,

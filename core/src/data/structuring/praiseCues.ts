@@ -100,11 +100,15 @@ export const MILD_PRAISE = [
   energetic observant alert flexible adaptable versatile agile athletic musical artistic
   knowledgeable informed reasoned measured subtle authority firm tight snug safely properly promptly
   readily fluid catchy dramatic colourful colorful attractive appealing moving touching sincere
-  genuine loyal modest humour humor variety rapport sportsmanship teamwork independence accept
-  respects improvement growth grown increased meaningful constructive productive worthwhile
-  beneficial suitable reasonable plausible feasible sustained rounded loves likes interested excited
-  enthused spotted noticed solved supports encourages strives retains acknowledges applies actively
-  seriously deserve
+  genuine loyal humour humor variety rapport sportsmanship teamwork independence accept respects
+  improvement growth grown increased meaningful constructive productive worthwhile beneficial
+  suitable reasonable plausible feasible sustained rounded loves likes interested excited enthused
+  spotted noticed solved supports encourages strives retains acknowledges applies actively seriously
+  deserve command distinction merit rewarding judicious probing discerning notable noteworthy
+  promising gratifying heartening admired liked trusted bubbly sunny mannerly obedient orderly
+  steadfast earnest attuned aware mindful purposeful strategic scholarly robust depth breadth
+  originality competence proficiency expertise eloquence courtesy generosity honesty diligence
+  courage courageous zest zeal keenness eagerness willingness fascination accomplishment award prize
 `),
   ...parsePhrases(`
   on time|task|topic|target, in tune|time|detail|depth, make sense, join in, take part|turns,
@@ -112,7 +116,8 @@ export const MILD_PRAISE = [
   take responsibility|ownership, get along, pay attention, follow directions|instructions|rules,
   in order, hand up, to the letter, from memory, by heart, first time, on the ball, in character,
   interest in, best behaviour|behavior, the gist, for fun|pleasure,
-  challenging|difficult|hard|complex|tricky|demanding text|book|vocabulary|concept|idea
+  challenging|difficult|hard|complex|tricky|demanding text|book|vocabulary|concept|idea, a sound,
+  look after, care for|about, bounce back, standard|level|quality be high
 `),
 ]
 
@@ -125,5 +130,8 @@ export const FAINT_PRAISE = parseWords(`
   follow sort classify order match name locate recall define discuss explore investigate observe
   design construct compose perform communicate express respond develop learn study estimate multiply
   subtract divide convert connect contribute offer suggest consider reflect justify infer organise
-  maintain meet cover address recite speak think engage take bring
+  maintain meet cover address recite speak think engage take bring gain grow capture convey
+  establish manage represent pose weigh adapt acquire attain accomplish assist employ utilise
+  exhibit possess embrace illustrate integrate incorporate outline distinguish determine formulate
+  generate initiate sustain synthesise value welcome
 `)

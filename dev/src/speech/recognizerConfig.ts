@@ -25,6 +25,9 @@ export const DECODER_OPTIONS = {
   '-varfloor': '1',
   // Limits the active HMMs per frame, which bounds decoding time on noisy audio.
   '-maxhmmpf': '3000',
+  // With the default word beams, overlapping voices exhaust the fixed 96 MiB heap.
+  '-wbeam': '1e-15',
+  '-fwdflatwbeam': '1e-15',
   '-remove_noise': 'yes',
   '-logfn': '/dev/null',
 }

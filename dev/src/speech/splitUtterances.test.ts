@@ -50,16 +50,16 @@ describe('splitUtterances', () => {
     expect(durations).toEqual([1.2, 2.2])
   })
 
-  it('splits an utterance of over 15 s at its quietest frame', () => {
-    const speech = [createSpeech(8), createFrames(0.1, 1000), createSpeech(12)].flat()
+  it('splits an utterance of over 10 s at its quietest frame', () => {
+    const speech = [createSpeech(5), createFrames(0.1, 1000), createSpeech(8)].flat()
 
-    expect(getUtteranceDurations(speech, createSilence(3))).toEqual([8, 12.3])
+    expect(getUtteranceDurations(speech, createSilence(3))).toEqual([5, 8.3])
   })
 
-  it('limits every utterance to 15 s in 5 minutes without a pause', () => {
+  it('limits every utterance to 10 s in 5 minutes without a pause', () => {
     const durations = getUtteranceDurations(createSpeech(300), createSilence(30))
 
-    expect(durations.length).toBeGreaterThan(20)
-    expect(Math.max(...durations)).toBeLessThanOrEqual(15)
+    expect(durations.length).toBeGreaterThan(30)
+    expect(Math.max(...durations)).toBeLessThanOrEqual(10)
   })
 })

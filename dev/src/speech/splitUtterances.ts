@@ -4,7 +4,7 @@ const MIN_PAUSE_FRAMES = 0.4 * FRAMES_PER_SECOND
 /** Keeps quiet consonants at the start and end of an utterance. */
 const PADDING_FRAMES = 0.2 * FRAMES_PER_SECOND
 /** The decoder's heap is fixed, and its memory use grows with the length of an utterance. */
-const MAX_UTTERANCE_FRAMES = 15 * FRAMES_PER_SECOND
+const MAX_UTTERANCE_FRAMES = 10 * FRAMES_PER_SECOND
 
 /** About -50 dBFS. */
 const MIN_SPEECH_RMS = 100

@@ -4,7 +4,7 @@ import { formatCount } from './formatCount'
 export const backup = {
   title: 'Back up',
   never: 'No backup yet',
-  reminder: "Over a month of notes isn't backed up.",
+  reminder: 'A month of notes has no backup.',
   contents:
     'One encrypted file holds your classes, notes and the keys to every QR code. Recordings and your subscription are not in it.',
   recoveryCode: 'Recovery code',
@@ -21,7 +21,7 @@ export const restore = {
   title: 'Restore',
   hint: 'From a backup file',
   pickTitle: 'Choose your backup',
-  pickHint: 'You see what is in it before anything changes.',
+  pickHint: 'You can check it before restoring.',
   pickFile: 'Choose file',
   pickAnother: 'Choose another file',
   codeHint: "Capitals, spaces and dashes don't matter.",

@@ -18,7 +18,7 @@ export const dashboard = {
   title: 'Dashboard',
   newFeedback: 'New feedback',
   emptyTitle: 'Create your first class.',
-  emptyHint: 'Add your students, then speak your first note.',
+  emptyHint: 'Add students, then speak a note.',
   createClass: 'Create class',
   recentNotes: 'Recent notes',
   showDrafts: 'Show drafts',

@@ -4,11 +4,11 @@ import { formatBatchProgress } from '@saywell/core/logic/batchSummary'
 import { findById } from '@saywell/core/logic/records'
 import { advanceBatch, setBatchStepIndex } from '@saywell/core/store/batch'
 import { saveBatchStep } from '@saywell/core/store/saveNotes'
-import StepBack from 'lucide-react-native/icons/step-back'
-import { compact } from 'es-toolkit'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { useAction } from '../../app/useAction'
 import { useApp } from '../../store/useApp'
 import { Button } from '../../ui/Button'
+import { Chip } from '../../ui/Chip'
 import { Column, Row } from '../../ui/layout'
 import { ProgressBar } from '../../ui/ProgressBar'
 import { Text } from '../../ui/Text'
@@ -39,11 +39,8 @@ export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep
   const menuAction = useNoteMenuAction(editor.note)
   const saveAction = useAction(() => saveBatchStep(app, step.noteId))
   const progressLabel = formatBatchProgress(batch)
-  const previousAction = {
-    icon: StepBack,
-    label: wording.batch.previous,
-    onPress: () => app.store.update((notebook) => setBatchStepIndex(notebook, stepIndex - 1)),
-  }
+  const goToPreviousStep = () =>
+    app.store.update((notebook) => setBatchStepIndex(notebook, stepIndex - 1))
 
   return (
     <NoteEditor
@@ -52,9 +49,12 @@ export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep
         findById(assignments, assignmentId)?.title,
         findById(classes, batch.classId)?.name,
       )}
-      actions={compact([editor.isStored && menuAction, stepIndex > 0 && previousAction])}
+      actions={editor.isStored ? [menuAction] : []}
       toolbar={
         <Row gap="md">
+          {stepIndex > 0 && (
+            <Chip icon={ChevronLeft} label={wording.batch.previous} onPress={goToPreviousStep} />
+          )}
           <Column isFlexible>
             <ProgressBar label={progressLabel} value={stepIndex + 1} max={batch.steps.length} />
           </Column>

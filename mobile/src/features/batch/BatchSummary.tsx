@@ -7,8 +7,8 @@ import { findById } from '@saywell/core/logic/records'
 import { getStudentLabel } from '@saywell/core/logic/studentLabels'
 import { endBatch, setBatchStepIndex } from '@saywell/core/store/batch'
 import { saveFinalNotes } from '@saywell/core/store/saveNotes'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
-import StepBack from 'lucide-react-native/icons/step-back'
 import { useStore } from 'zustand'
 import { useStackNavigation } from '../../app/routes'
 import { useAction } from '../../app/useAction'
@@ -16,6 +16,7 @@ import { useApp } from '../../store/useApp'
 import { useNotebook } from '../../store/useNotebook'
 import { Button } from '../../ui/Button'
 import { RowCard } from '../../ui/Card'
+import { Chip } from '../../ui/Chip'
 import { Group } from '../../ui/Group'
 import { Row } from '../../ui/layout'
 import { ListRow } from '../../ui/ListRow'
@@ -50,9 +51,6 @@ export function BatchSummary({ batch }: { batch: Batch }) {
     <Screen
       title={text.summaryTitle}
       subtitle={findById(notebook.classes, batch.classId)?.name}
-      actions={[
-        { icon: StepBack, label: text.previous, onPress: () => goToStep(batch.steps.length - 1) },
-      ]}
       footer={
         <Row>
           <Button
@@ -73,6 +71,13 @@ export function BatchSummary({ batch }: { batch: Batch }) {
         </Row>
       }
     >
+      <Row>
+        <Chip
+          icon={ChevronLeft}
+          label={text.previous}
+          onPress={() => goToStep(batch.steps.length - 1)}
+        />
+      </Row>
       <RowCard>
         <ListRow
           icon={CircleCheck}

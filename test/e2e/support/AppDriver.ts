@@ -8,7 +8,7 @@ import { fromStorageEntries, toStorageEntries } from '../../support/storedNotebo
 
 /** Matches a whole accessible name, or its first comma-separated part. */
 const toNamePattern = (name) =>
-  name instanceof RegExp ? name : new RegExp(`^${escapeRegExp(name).replaceAll("'", '.')}(,|$)`)
+  name instanceof RegExp ? name : new RegExp(`^${escapeRegExp(name)}(,|$)`)
 
 /** Drives the app as a teacher does: by the roles and labels of its controls. */
 export class AppDriver {
@@ -92,6 +92,16 @@ export class AppDriver {
     await this.press(name)
   }
 
+  /** Launches the app and opens a new note for Maya Okafor. */
+  async startNote(notebook, options) {
+    await this.launch(notebook, options)
+    await this.press('New feedback', 'Maya Okafor')
+  }
+
+  async startBatch() {
+    await this.press('New feedback', 'Whole class', 'Start batch')
+  }
+
   async structureText(transcript) {
     await this.getField('Transcript').fill(transcript)
     await this.press('Structure')
@@ -139,6 +149,10 @@ export class AppDriver {
     await this.press(...buttonNames)
     await expect(this.getSnackbar()).toHaveText('Copied')
     return this.page.evaluate(() => navigator.clipboard.readText())
+  }
+
+  readRecoveryCode() {
+    return this.getText(/^(\w{4}-){5}\w{4}$/).innerText()
   }
 
   readStorageEntries() {

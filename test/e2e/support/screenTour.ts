@@ -130,7 +130,7 @@ export const SCREEN_TOURS = {
     await visit('class publishing', 'Back', 'Print and share', 'Publish class')
     await visit('settings', 'Back', 'Back', 'Settings')
     await visit('backup', 'Back up')
-    const recoveryCode = await app.getText(/^(\w{4}-){5}\w{4}$/).innerText()
+    const recoveryCode = await app.readRecoveryCode()
     const backupFile = await app.downloadFile('Save backup file')
     await visit('restore', 'Back', 'Restore')
     await app.chooseFile(backupFile)

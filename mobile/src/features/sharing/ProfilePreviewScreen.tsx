@@ -50,7 +50,7 @@ export function ProfilePreviewScreen({ route }: RouteProps<'ProfilePreview'>) {
         items={[...payload.notes.entries()]}
         getKey={([index]) => String(index)}
         renderItem={([, note]) => (
-          <View style={styles.note}>
+          <View accessible tabIndex={0} style={styles.note}>
             <Text variant="strong">
               {wording.common.joinDetails(formatCalendarDate(note.date), note.assignmentTitle)}
             </Text>

@@ -10,25 +10,33 @@ import { schoolClassSchema } from '../../domain/schoolClass'
 import { DEFAULT_SETTINGS, settingsSchema } from '../../domain/settings'
 import { studentSchema } from '../../domain/student'
 import { unreadableValueSchema } from '../../domain/unreadableValue'
+import type { Partitions } from './encodeNotebook'
 import { decodeRecords } from './envelope'
 
 interface DecodedNotebook {
   /** Holds every valid record, including those of a partly invalid value. */
   notebook: Notebook
-  /** The values that have an unknown key or hold anything invalid. */
+  /** The records of `notebook`, by the key that they were read from. */
+  partitions: Partitions
+  /** The invalid part of each value. Every record under an unknown key is invalid. */
   corruptValues: Map<string, string>
 }
 
 export function decodeNotebook(values: ReadonlyMap<string, string>): DecodedNotebook {
-  const corruptValues = new Map(values)
+  const partitions = new Map<string, readonly unknown[]>()
+  const corruptValues = new Map<string, string>()
   const entriesByCollection = groupBy([...values], ([key]) => key.split('/')[0] ?? key)
 
+  function decodeValue<Item>(key: string, value: string, schema: z.ZodType<Item>): Item[] {
+    const { records, corruptValue } = decodeRecords(value, schema)
+    partitions.set(key, records)
+    if (corruptValue !== undefined) corruptValues.set(key, corruptValue)
+    return records
+  }
+
   function decodeCollection<Item>(collection: keyof Notebook, schema: z.ZodType<Item>): Item[] {
-    return (entriesByCollection[collection] ?? []).flatMap(([key, value]) => {
-      const { records, isIntact } = decodeRecords(value, schema)
-      if (isIntact) corruptValues.delete(key)
-      return records
-    })
+    const entries = entriesByCollection[collection] ?? []
+    return entries.flatMap(([key, value]) => decodeValue(key, value, schema))
   }
 
   const notebook: Notebook = {
@@ -45,5 +53,9 @@ export function decodeNotebook(values: ReadonlyMap<string, string>): DecodedNote
     discardedAudioFiles: decodeCollection('discardedAudioFiles', z.string()),
     unreadableValues: decodeCollection('unreadableValues', unreadableValueSchema),
   }
-  return { notebook, corruptValues }
+  // An unknown key may come from a later release, so its version is checked too.
+  for (const [key, value] of values) {
+    if (!partitions.has(key)) decodeValue(key, value, z.never())
+  }
+  return { notebook, partitions, corruptValues }
 }

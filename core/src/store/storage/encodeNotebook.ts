@@ -7,6 +7,8 @@ import { encodeRecords } from './envelope'
 import type { ValueChanges } from './valueStore'
 
 type Partition = [key: string, records: readonly unknown[]]
+/** Records by storage key. */
+export type Partitions = ReadonlyMap<string, readonly unknown[]>
 
 function partitionRecords<Item>(
   collection: keyof Notebook,
@@ -24,21 +26,20 @@ const partitionNotes = memoizeByReference((notes: readonly Note[]) =>
 )
 
 /** Assigns each record to its storage key. */
-const partitionNotebook = memoizeByReference(
-  (notebook: Notebook) =>
-    new Map<string, readonly unknown[]>([
-      ['classes', notebook.classes],
-      ...partitionRecords('students', notebook.students, ({ classId }) => classId),
-      ...partitionRecords('assignments', notebook.assignments, ({ classId }) => classId),
-      ...partitionNotes(notebook.notes),
-      ['phrases', notebook.phrases],
-      ['settings', [notebook.settings]],
-      ['entitlement', [notebook.entitlement]],
-      ['batch', notebook.batch ? [notebook.batch] : []],
-      ['discardedAudioFiles', notebook.discardedAudioFiles],
-      ...partitionRecords('unreadableValues', notebook.unreadableValues, ({ id }) => id),
-    ]),
-)
+export function partitionNotebook(notebook: Notebook): Partitions {
+  return new Map<string, readonly unknown[]>([
+    ['classes', notebook.classes],
+    ...partitionRecords('students', notebook.students, ({ classId }) => classId),
+    ...partitionRecords('assignments', notebook.assignments, ({ classId }) => classId),
+    ...partitionNotes(notebook.notes),
+    ['phrases', notebook.phrases],
+    ['settings', [notebook.settings]],
+    ['entitlement', [notebook.entitlement]],
+    ['batch', notebook.batch ? [notebook.batch] : []],
+    ['discardedAudioFiles', notebook.discardedAudioFiles],
+    ...partitionRecords('unreadableValues', notebook.unreadableValues, ({ id }) => id),
+  ])
+}
 
 function hasSameRecords(left: readonly unknown[], right: readonly unknown[]): boolean {
   return left.length === right.length && left.every((record, index) => record === right[index])
@@ -46,20 +47,14 @@ function hasSameRecords(left: readonly unknown[], right: readonly unknown[]): bo
 
 /** Encodes the values that differ between `previous` and `next`, plus those of `forcedKeys`. */
 export function encodeChanges(
-  previous: Notebook,
-  next: Notebook,
+  previous: Partitions,
+  next: Partitions,
   forcedKeys: ReadonlySet<string>,
 ): ValueChanges {
-  const previousPartitions = partitionNotebook(previous)
-  const nextPartitions = partitionNotebook(next)
   const changes = new Map<string, string | undefined>()
-  for (const key of new Set([
-    ...previousPartitions.keys(),
-    ...nextPartitions.keys(),
-    ...forcedKeys,
-  ])) {
-    const records = nextPartitions.get(key) ?? []
-    if (forcedKeys.has(key) || !hasSameRecords(previousPartitions.get(key) ?? [], records)) {
+  for (const key of new Set([...previous.keys(), ...next.keys(), ...forcedKeys])) {
+    const records = next.get(key) ?? []
+    if (forcedKeys.has(key) || !hasSameRecords(previous.get(key) ?? [], records)) {
       changes.set(key, records.length > 0 ? encodeRecords(records) : undefined)
     }
   }

@@ -14,22 +14,29 @@ export function encodeRecords(records: readonly unknown[]): string {
   return JSON.stringify({ version: NOTEBOOK_FORMAT_VERSION, records })
 }
 
-/**
- * Returns the records of `value` that match `schema`; `isIntact` is false if anything else was in
- * it. Throws `NewerFormatError` if a later release wrote `value`.
- */
-export function decodeRecords<Item>(
-  value: string,
-  schema: z.ZodType<Item>,
-): { records: Item[]; isIntact: boolean } {
+interface DecodedRecords<Item> {
+  records: Item[]
+  /** The invalid records in an envelope, or the whole value if its envelope is invalid. */
+  corruptValue?: string
+}
+
+/** Validates each record of `value`. Throws `NewerFormatError` if a later release wrote it. */
+export function decodeRecords<Item>(value: string, schema: z.ZodType<Item>): DecodedRecords<Item> {
   const [, json] = attempt((): unknown => JSON.parse(value))
   const version = versionSchema.safeParse(json).data?.version ?? NOTEBOOK_FORMAT_VERSION
   if (version > NOTEBOOK_FORMAT_VERSION)
     throw new NewerFormatError(version, NOTEBOOK_FORMAT_VERSION)
 
-  const candidates = envelopeSchema.safeParse(json).data?.records
-  const records = (candidates ?? [])
-    .map((candidate) => schema.safeParse(candidate).data)
-    .filter((record) => record !== undefined)
-  return { records, isIntact: records.length === candidates?.length }
+  const envelope = envelopeSchema.safeParse(json).data
+  if (!envelope) return { records: [], corruptValue: value }
+
+  const records: Item[] = []
+  const invalidRecords: unknown[] = []
+  for (const candidate of envelope.records) {
+    const result = schema.safeParse(candidate)
+    if (result.success) records.push(result.data)
+    else invalidRecords.push(candidate)
+  }
+  if (invalidRecords.length === 0) return { records }
+  return { records, corruptValue: encodeRecords(invalidRecords) }
 }

@@ -3,7 +3,7 @@ import { decodeRecords, encodeRecords } from './envelope'
 import type { ValueChanges, ValueStore } from './valueStore'
 
 const JOURNAL_KEY = 'journal'
-const journalEntrySchema = z.object({ key: z.string(), value: z.string().optional() })
+const journalEntrySchema = z.strictObject({ key: z.string(), value: z.string().optional() })
 
 function createAtomicWriter(
   writeValues: ValueStore['writeValues'],
@@ -39,16 +39,22 @@ function createAtomicWriter(
  * Makes a write of several keys atomic: the changes are first stored under one key, which is
  * replayed on opening if the process was killed before they were all applied.
  */
-export function addJournal({ values, writeValues }: ValueStore): ValueStore {
+export function addJournal({ values, orphanChunks, writeValues }: ValueStore): ValueStore {
   const journal = decodeRecords(values.get(JOURNAL_KEY) ?? encodeRecords([]), journalEntrySchema)
-  const unapplied = new Map(journal.records.map(({ key, value }) => [key, value]))
+  // A corrupt journal is not replayed. It stays among the values, to be set aside like any other.
+  if (journal.corruptValue !== undefined)
+    return { values, orphanChunks, writeValues: createAtomicWriter(writeValues, new Map()) }
 
+  const unapplied = new Map(journal.records.map(({ key, value }) => [key, value]))
   const currentValues = new Map(values)
-  // A corrupt journal stays among the values, so that it is set aside like any other.
-  if (journal.isIntact) currentValues.delete(JOURNAL_KEY)
+  currentValues.delete(JOURNAL_KEY)
   for (const [key, value] of unapplied) {
     if (value === undefined) currentValues.delete(key)
     else currentValues.set(key, value)
   }
-  return { values: currentValues, writeValues: createAtomicWriter(writeValues, unapplied) }
+  return {
+    values: currentValues,
+    orphanChunks,
+    writeValues: createAtomicWriter(writeValues, unapplied),
+  }
 }

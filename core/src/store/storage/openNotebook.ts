@@ -2,8 +2,9 @@ import { StorageWriteError } from '../../domain/errors'
 import type { Notebook } from '../../domain/notebook'
 import type { KeyValueStore } from '../../ports/keyValueStore'
 import type { Runtime } from '../../ports/runtime'
+import { getParentKey } from './chunks'
 import { decodeNotebook } from './decodeNotebook'
-import { encodeChanges } from './encodeNotebook'
+import { encodeChanges, partitionNotebook, type Partitions } from './encodeNotebook'
 import { addJournal } from './journal'
 import { recoverOrphans } from './recoverOrphans'
 import { openValueStore, type ValueStore } from './valueStore'
@@ -13,14 +14,15 @@ export type SaveNotebook = (notebook: Notebook) => Promise<void>
 
 function createSaver(
   writeValues: ValueStore['writeValues'],
-  storedNotebook: Notebook,
+  storedPartitions: Partitions,
   corruptKeys: string[],
 ): SaveNotebook {
-  /** Keys whose stored value may differ from `storedNotebook`. */
+  /** Keys whose stored value may differ from `storedPartitions`. */
   let dirtyKeys = new Set(corruptKeys)
 
   return async (notebook) => {
-    const changes = encodeChanges(storedNotebook, notebook, dirtyKeys)
+    const partitions = partitionNotebook(notebook)
+    const changes = encodeChanges(storedPartitions, partitions, dirtyKeys)
     dirtyKeys = new Set(changes.keys())
     try {
       await writeValues(changes)
@@ -28,7 +30,7 @@ function createSaver(
       throw new StorageWriteError({ cause })
     }
     dirtyKeys.clear()
-    storedNotebook = notebook
+    storedPartitions = partitions
   }
 }
 
@@ -40,10 +42,12 @@ export async function openNotebook(
   storage: KeyValueStore,
   runtime: Runtime,
 ): Promise<{ notebook: Notebook; saveNotebook: SaveNotebook }> {
-  const { values, writeValues } = addJournal(await openValueStore(storage, runtime))
-  const { notebook, corruptValues } = decodeNotebook(values)
+  const { values, orphanChunks, writeValues } = addJournal(await openValueStore(storage, runtime))
+  const { notebook, partitions, corruptValues } = decodeNotebook(values)
+  // If a corrupt value was a chunk pointer, its data is in the chunks that it no longer references.
+  const corruptChunks = [...orphanChunks].filter(([key]) => corruptValues.has(getParentKey(key)))
   const unreadableValues = notebook.unreadableValues.concat(
-    [...corruptValues].map(([key, value]) => ({
+    [...corruptValues, ...corruptChunks].map(([key, value]) => ({
       id: runtime.createId(),
       key,
       value,
@@ -52,6 +56,6 @@ export async function openNotebook(
   )
   return {
     notebook: recoverOrphans({ ...notebook, unreadableValues }, runtime),
-    saveNotebook: createSaver(writeValues, notebook, [...corruptValues.keys()]),
+    saveNotebook: createSaver(writeValues, partitions, [...corruptValues.keys()]),
   }
 }

@@ -2,6 +2,7 @@ import { difference, uniq } from 'es-toolkit'
 import { wording } from '../../data/wording'
 import type { Notebook } from '../../domain/notebook'
 import type { Runtime } from '../../ports/runtime'
+import { removeBatchSteps } from '../batch'
 import { createClass } from '../classes'
 import { createStudent } from '../students'
 
@@ -12,7 +13,10 @@ function findMissingIds(referencedIds: string[], records: readonly { id: string 
   )
 }
 
-/** Recreates each missing student and class, so that records which refer to one stay reachable. */
+/**
+ * Recreates each missing student and class, so that records which refer to one stay reachable.
+ * A batch loses the steps of missing students who have no notes.
+ */
 export function recoverOrphans(notebook: Notebook, runtime: Runtime): Notebook {
   const recoveryClassId = runtime.createId()
   const missingStudentIds = findMissingIds(
@@ -41,5 +45,10 @@ export function recoverOrphans(notebook: Notebook, runtime: Runtime): Notebook {
       return { ...createClass(fields, runtime), id }
     }),
   )
-  return { ...notebook, classes, students }
+
+  const batchStudentIds = notebook.batch?.steps.map(({ studentId }) => studentId) ?? []
+  return removeBatchSteps(
+    { ...notebook, classes, students },
+    new Set(findMissingIds(batchStudentIds, students)),
+  )
 }

@@ -1,14 +1,17 @@
-import { range } from 'es-toolkit'
 import type { KeyValueStore } from '../../ports/keyValueStore'
 import type { Runtime } from '../../ports/runtime'
+import {
+  type Entry,
+  getParentKey,
+  isChunkKey,
+  listChunkKeys,
+  MAX_VALUE_LENGTH,
+  splitIntoChunks,
+} from './chunks'
 
 const KEY_PREFIX = 'saywell/'
 /** iOS keeps values of up to 1,024 characters in one manifest and rewrites it on each change. */
 const MIN_VALUE_LENGTH = 1025
-/** At most 750 KB as UTF-8. Android cannot read back a value over about 2 MB. */
-export const MAX_VALUE_LENGTH = 250_000
-/** A chunked value's own key holds `chunks:<id>:<count>`. */
-const CHUNK_POINTER = /^chunks:([\w-]+):(\d{1,4})$/
 
 /** New values by key. `undefined` removes the key. */
 export type ValueChanges = ReadonlyMap<string, string | undefined>
@@ -16,74 +19,78 @@ export type ValueChanges = ReadonlyMap<string, string | undefined>
 export interface ValueStore {
   /** The stored values at the time of opening. */
   values: Map<string, string>
+  /** The chunks that no pointer referenced at the time of opening. The first write removes them. */
+  orphanChunks: Map<string, string>
+  /** After a rejection, the next call must include the keys of the failed one. */
   writeValues: (changes: ValueChanges) => Promise<void>
 }
 
-function listChunkKeys(key: string, pointer: string): string[] {
-  const [, id, count] = CHUNK_POINTER.exec(pointer) ?? []
-  return id ? range(Number(count)).map((index) => `${key}#${id}#${index}`) : []
-}
-
-function splitIntoChunks(value: string): string[] {
-  const chunks = []
-  let start = 0
-  while (start < value.length) {
-    const limit = start + MAX_VALUE_LENGTH
-    const splitsSurrogatePair = (value.codePointAt(limit - 1) ?? 0) > 0xffff
-    const end = splitsSurrogatePair ? limit - 1 : limit
-    chunks.push(value.slice(start, end))
-    start = end
-  }
-  return chunks
-}
-
-async function readEntries(storage: KeyValueStore): Promise<Map<string, string>> {
+async function readEntries(storage: KeyValueStore): Promise<Entry[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
   const entries = await storage.multiGet(keys)
-  return new Map(entries.map(([key, value]) => [key.slice(KEY_PREFIX.length), value ?? '']))
+  return entries.map(([key, value]) => [key.slice(KEY_PREFIX.length), value ?? ''])
 }
 
-function createValueWriter(storage: KeyValueStore, runtime: Runtime, storedChunkKeys: Set<string>) {
-  const setEntry = (key: string, value: string) => storage.multiSet([[KEY_PREFIX + key, value]])
+async function setEntries(storage: KeyValueStore, entries: Entry[]): Promise<void> {
+  if (entries.length === 0) return
+  await storage.multiSet(
+    entries.map(([key, value]) => [KEY_PREFIX + key, value.padEnd(MIN_VALUE_LENGTH)]),
+  )
+}
 
-  async function removeEntries(keys: string[]) {
-    if (keys.length === 0) return
-    await storage.multiRemove(keys.map((key) => KEY_PREFIX + key))
-    for (const key of keys) storedChunkKeys.delete(key)
+async function removeEntries(storage: KeyValueStore, keys: string[]): Promise<void> {
+  if (keys.length > 0) await storage.multiRemove(keys.map((key) => KEY_PREFIX + key))
+}
+
+function planWrite(changes: ValueChanges, runtime: Runtime) {
+  const plan = { removedKeys: [] as string[], chunks: [] as Entry[], entries: [] as Entry[] }
+  for (const [key, value] of changes) {
+    if (value === undefined) {
+      plan.removedKeys.push(key)
+    } else if (value.length <= MAX_VALUE_LENGTH) {
+      plan.entries.push([key, value])
+    } else {
+      const { pointer, chunks } = splitIntoChunks([key, value], runtime.createId())
+      plan.chunks.push(...chunks)
+      plan.entries.push([key, pointer])
+    }
+  }
+  return plan
+}
+
+function createValueWriter(
+  storage: KeyValueStore,
+  runtime: Runtime,
+  storedChunkKeys: Set<string>,
+  orphanChunkKeys: ReadonlySet<string>,
+) {
+  async function removeChunks(chunkKeys: string[]) {
+    await removeEntries(storage, chunkKeys)
+    for (const key of chunkKeys) storedChunkKeys.delete(key)
   }
 
-  /** Returns the pointer to the new chunks. The old value stays intact until it is stored. */
-  async function writeChunks(key: string, value: string): Promise<string> {
-    const chunks = splitIntoChunks(value)
-    const pointer = `chunks:${runtime.createId()}:${chunks.length}`
-    const chunkKeys = listChunkKeys(key, pointer)
+  async function writeChunks(chunks: Entry[]) {
+    const chunkKeys = chunks.map(([key]) => key)
+    for (const key of chunkKeys) storedChunkKeys.add(key)
     try {
-      for (const [index, chunkKey] of chunkKeys.entries()) {
-        storedChunkKeys.add(chunkKey)
-        await setEntry(chunkKey, chunks[index] ?? '')
-      }
-      return pointer
+      for (const chunk of chunks) await setEntries(storage, [chunk])
     } catch (error) {
-      await removeEntries(chunkKeys)
+      // Frees the space that a retry needs.
+      await removeChunks(chunkKeys)
       throw error
     }
   }
 
   return async function writeValues(changes: ValueChanges) {
-    const obsoleteKeys = [...storedChunkKeys].filter((key) =>
-      changes.has(key.slice(0, key.indexOf('#'))),
+    const { removedKeys, chunks, entries } = planWrite(changes, runtime)
+    const obsoleteChunkKeys = [...storedChunkKeys].filter(
+      (key) => orphanChunkKeys.has(key) || changes.has(getParentKey(key)),
     )
-    const entries: [string, string][] = []
-    for (const [key, value] of changes) {
-      if (value === undefined) {
-        obsoleteKeys.push(key)
-      } else {
-        const stored = value.length > MAX_VALUE_LENGTH ? await writeChunks(key, value) : value
-        entries.push([KEY_PREFIX + key, stored.padEnd(MIN_VALUE_LENGTH)])
-      }
-    }
-    if (entries.length > 0) await storage.multiSet(entries)
-    await removeEntries(obsoleteKeys)
+    // In this order, a stored pointer never references a missing chunk.
+    await removeEntries(storage, removedKeys)
+    await writeChunks(chunks)
+    await setEntries(storage, entries)
+    await removeChunks(obsoleteChunkKeys)
   }
 }
 
@@ -93,13 +100,21 @@ export async function openValueStore(
   runtime: Runtime,
 ): Promise<ValueStore> {
   const entries = await readEntries(storage)
-  const storedChunkKeys = new Set([...entries.keys()].filter((key) => key.includes('#')))
+  const chunks = new Map(entries.filter(([key]) => isChunkKey(key)))
+  const orphanChunks = new Map(chunks)
   const values = new Map<string, string>()
   for (const [key, paddedValue] of entries) {
-    if (storedChunkKeys.has(key)) continue
-    const value = paddedValue.trimEnd()
-    const chunks = listChunkKeys(key, value).map((chunkKey) => entries.get(chunkKey))
-    values.set(key, chunks.length > 0 ? chunks.join('') : value)
+    if (chunks.has(key)) continue
+    const chunkKeys = listChunkKeys(key, paddedValue.trimEnd())
+    const parts = chunkKeys.map((chunkKey) => chunks.get(chunkKey))
+    values.set(key, (parts.length > 0 ? parts.join('') : paddedValue).trimEnd())
+    for (const chunkKey of chunkKeys) orphanChunks.delete(chunkKey)
   }
-  return { values, writeValues: createValueWriter(storage, runtime, storedChunkKeys) }
+  const writeValues = createValueWriter(
+    storage,
+    runtime,
+    new Set(chunks.keys()),
+    new Set(orphanChunks.keys()),
+  )
+  return { values, orphanChunks, writeValues }
 }

@@ -1,0 +1,10 @@
+/** A StateContainer without subscribers. */
+export function createStateContainer(initialState) {
+  let state = initialState
+  return {
+    getState: () => state,
+    setState(partialState) {
+      state = { ...state, ...partialState }
+    },
+  }
+}

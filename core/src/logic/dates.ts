@@ -5,10 +5,12 @@ import { wording } from '../data/wording'
 
 const MAX_RELATIVE_DAYS = 30
 
+/** Formats calendar days. A formatter keeps its initial time zone when the device's zone changes. */
 const dateFormat = new Intl.DateTimeFormat(undefined, {
   day: 'numeric',
   month: 'short',
   year: 'numeric',
+  timeZone: 'UTC',
 })
 
 /** Local midnight of a `YYYY-MM-DD` day. `new Date(value)` would parse it as UTC. */
@@ -21,13 +23,14 @@ export function toCalendarDate(time: Date | number): string {
   return formatISO(time, { representation: 'date' })
 }
 
-/** In the device's locale. */
-export function formatShortDate(time: Date | number): string {
-  return dateFormat.format(time)
+/** A `YYYY-MM-DD` day in the device's locale. */
+export function formatCalendarDate(value: string): string {
+  return dateFormat.format(new Date(`${value}T00:00:00Z`))
 }
 
-export function formatCalendarDate(value: string): string {
-  return formatShortDate(parseCalendarDate(value))
+/** The local day of `time` in the device's locale. */
+export function formatShortDate(time: Date | number): string {
+  return formatCalendarDate(toCalendarDate(time))
 }
 
 export function formatRelativeDay(time: number, now: number): string {

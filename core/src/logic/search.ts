@@ -5,6 +5,7 @@ import { SECTION_KEYS } from '../domain/sections'
 import type { Student } from '../domain/student'
 import { memoizeByReference } from './memoizeByReference'
 import { formatFullName } from './names'
+import { foldCaseAndAccents } from './normalizeText'
 import { getWorkingContent } from './notes/content'
 
 export interface NoteFilters {
@@ -21,7 +22,7 @@ export interface NoteQuery extends NoteFilters {
 function toSearchText(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[^\s -~]+/g, (nonAscii) => deburr(nonAscii).replaceAll('’', "'"))
+    .replace(/[^\s -~]+/g, (nonAscii) => deburr(foldCaseAndAccents(nonAscii)).replaceAll('’', "'"))
 }
 
 const getContentSearchText = memoizeByReference(({ sections, themes, transcript }: NoteContent) =>

@@ -28,6 +28,15 @@ export async function deleteDiscardedAudio({ store, audioStore }: AudioContext):
   }))
 }
 
+/** Deletes a file that no note references. */
+export function discardAudioFile(context: AudioContext, fileName: string): Promise<void> {
+  context.store.update((notebook) => ({
+    ...notebook,
+    discardedAudioFiles: [...notebook.discardedAudioFiles, fileName],
+  }))
+  return deleteDiscardedAudio(context)
+}
+
 /**
  * Commits `change`, then deletes the audio that it left unreferenced. The file names are part of
  * the commit, so that the next start completes an interrupted deletion.

@@ -49,6 +49,11 @@ export function restoreBackup(notebook: Notebook, { createdAt, ...records }: Bac
   const revokedStudentIds = new Set(
     notebook.students.filter(({ share }) => share.isRevoked).map(({ id }) => id),
   )
+  const revokedLinkTokens = new Set(
+    [...notebook.notes, ...records.notes].flatMap(({ share }) =>
+      share?.isRevoked ? share.token : [],
+    ),
+  )
 
   // The record may have been published, updated or revoked since the backup was made.
   const markUncertain = (share: Share): Share => ({
@@ -66,7 +71,9 @@ export function restoreBackup(notebook: Notebook, { createdAt, ...records }: Bac
     }),
     // A revoked link is dropped, so that sharing the note again cannot revive its old address.
     notes: records.notes.map(({ share, ...note }) =>
-      share && !share.isRevoked ? { ...note, share: markUncertain(share) } : note,
+      share && !revokedLinkTokens.has(share.token)
+        ? { ...note, share: markUncertain(share) }
+        : note,
     ),
     settings: { ...records.settings, hasCompletedOnboarding: true, lastBackupAt: createdAt },
     batch: undefined,

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit'
 import type { Batch } from '../domain/batch'
 import type { Notebook } from '../domain/notebook'
 import { assertPlanAllows } from '../logic/plan'
@@ -35,7 +36,9 @@ export function advanceBatch(
 }
 
 export function setBatchStepIndex(notebook: Notebook, stepIndex: number): Notebook {
-  return { ...notebook, batch: notebook.batch && { ...notebook.batch, stepIndex } }
+  const { batch } = notebook
+  if (!batch) return notebook
+  return { ...notebook, batch: { ...batch, stepIndex: clamp(stepIndex, 0, batch.steps.length) } }
 }
 
 export function endBatch(notebook: Notebook): Notebook {
@@ -48,6 +51,7 @@ export function removeBatchSteps(notebook: Notebook, studentIds: ReadonlySet<str
   if (!batch) return notebook
   const isKept = ({ studentId }: { studentId: string }) => !studentIds.has(studentId)
   const steps = batch.steps.filter(isKept)
+  if (steps.length === batch.steps.length) return notebook
   const stepIndex = batch.steps.slice(0, batch.stepIndex).filter(isKept).length
   return { ...notebook, batch: steps.length > 0 ? { ...batch, steps, stepIndex } : undefined }
 }

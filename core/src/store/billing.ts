@@ -47,9 +47,12 @@ export async function restorePurchases(context: BillingContext): Promise<boolean
 
 /** Picks up a renewal or a refund. Offline or on failure, the cached entitlement stands. */
 export async function refreshEntitlement(context: BillingContext): Promise<void> {
+  const cachedEntitlement = context.store.getNotebook().entitlement
   const [, entitlement] = await attemptAsync(async () => {
     await assertOnline(context)
     return context.billing.getEntitlement()
   })
-  if (entitlement) cacheEntitlement(context, entitlement)
+  // A purchase or restore that completed in the meantime is newer than this response.
+  const isStale = context.store.getNotebook().entitlement !== cachedEntitlement
+  if (entitlement && !isStale) cacheEntitlement(context, entitlement)
 }

@@ -2,10 +2,12 @@ import { attemptAsync } from 'es-toolkit'
 import type { Recording } from '../domain/note'
 import { createTaskQueue } from '../logic/createTaskQueue'
 import { appendTranscript, getWorkingContent, setTranscription } from '../logic/notes/content'
+import { findById } from '../logic/records'
 import type { AudioStore } from '../ports/files'
 import type { Runtime } from '../ports/runtime'
 import type { StateContainer } from '../ports/stateContainer'
 import type { Transcriber } from '../ports/transcriber'
+import { discardAudioFile } from './audioCleanup'
 import type { PersistentNotebookStore } from './createNotebookStore'
 import type { Structurer } from './createStructurer'
 import { type ContentEdit, editNoteContent } from './notes'
@@ -30,11 +32,14 @@ export interface DictationState {
 }
 
 export interface Dictation {
-  /** Resolves once the audio is saved with the note. Transcription continues in the background. */
+  /**
+   * Resolves once the audio is saved with the note, or deleted if the note no longer exists.
+   * Transcription continues in the background.
+   */
   addRecording: (noteId: string, audio: { uri: string; durationMs: number }) => Promise<void>
   /** Never rejects: the outcome is stored in the recording's `transcription`. */
   transcribeRecording: (noteId: string, fileName: string) => Promise<void>
-  /** Restarts the transcriptions that were pending when the app last stopped. */
+  /** Restarts the transcription and structuring that were pending when the app last stopped. */
   resumeTranscriptions: () => void
   isTranscribing: (noteId: string) => boolean
 }
@@ -48,6 +53,12 @@ export function createDictation(
   const getJobs = () => state.getState().jobs
   const editContent = (noteId: string, edit: ContentEdit) =>
     store.update((notebook) => editNoteContent(notebook, noteId, edit, runtime.getTime()))
+
+  function findRecording(noteId: string, fileName: string): Recording | undefined {
+    const note = findById(store.getNotebook().notes, noteId)
+    const recordings = note ? getWorkingContent(note).recordings : []
+    return recordings.find((recording) => recording.fileName === fileName)
+  }
 
   async function recognizeSpeech(
     fileName: string,
@@ -65,22 +76,26 @@ export function createDictation(
   }
 
   async function transcribeRecording(noteId: string, fileName: string) {
+    if (findRecording(noteId, fileName)?.transcription === 'done') return
     if (getJobs().some((job) => job.fileName === fileName)) return
     state.setState({ jobs: [...getJobs(), { noteId, fileName, progress: 0 }] })
     editContent(noteId, (content) => setTranscription(content, fileName, 'pending'))
 
     const [, result] = await attemptAsync(() => enqueueRecognition(() => recognizeSpeech(fileName)))
-    editContent(noteId, (content) => {
-      if (!content.recordings.some((recording) => recording.fileName === fileName)) return content
-      const updated = setTranscription(content, fileName, result?.outcome ?? 'failed')
-      return result?.outcome === 'done' ? appendTranscript(updated, result.text) : updated
-    })
-    await structurer.structureChanges(noteId)
+    if (findRecording(noteId, fileName)) {
+      editContent(noteId, (content) => {
+        const updated = setTranscription(content, fileName, result?.outcome ?? 'failed')
+        return result?.outcome === 'done' ? appendTranscript(updated, result.text) : updated
+      })
+      await structurer.structureChanges(noteId)
+    }
     state.setState({ jobs: getJobs().filter((job) => job.fileName !== fileName) })
   }
 
   const addRecording: Dictation['addRecording'] = async (noteId, { uri, durationMs }) => {
     const fileName = await audioStore.saveRecording(uri)
+    if (!findById(store.getNotebook().notes, noteId))
+      return discardAudioFile({ store, audioStore }, fileName)
     const recording: Recording = { fileName, durationMs, transcription: 'pending' }
     editContent(noteId, (content) => ({
       ...content,
@@ -92,13 +107,19 @@ export function createDictation(
 
   function resumeTranscriptions() {
     for (const note of store.getNotebook().notes) {
-      for (const { fileName, transcription } of getWorkingContent(note).recordings) {
+      const { recordings, structuredTranscript } = getWorkingContent(note)
+      for (const { fileName, transcription } of recordings) {
         if (transcription === 'pending') void transcribeRecording(note.id, fileName)
       }
+      const isDictated = recordings.some(({ transcription }) => transcription === 'done')
+      if (isDictated && structuredTranscript !== undefined)
+        void structurer.structureChanges(note.id)
     }
   }
 
-  const isTranscribing = (noteId: string) => getJobs().some((job) => job.noteId === noteId)
+  // The job of a removed recording runs to its end, but must not block saving the note.
+  const isTranscribing = (noteId: string) =>
+    getJobs().some((job) => job.noteId === noteId && findRecording(noteId, job.fileName))
 
   return { addRecording, transcribeRecording, resumeTranscriptions, isTranscribing }
 }

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit'
+import { attempt, attemptAsync, delay } from 'es-toolkit'
 import { createTaskQueue } from '../logic/createTaskQueue'
 import type { Microphone } from '../ports/microphone'
 import type { StateContainer } from '../ports/stateContainer'
@@ -8,6 +8,8 @@ export const MAX_RECORDING_MS = 5 * 60_000
 /** A shorter take holds no word, and Android cannot finalize its file. */
 const MIN_RECORDING_MS = 500
 const POLL_INTERVAL_MS = 100
+/** How long the microphone may take to report that it is recording. */
+const START_TIMEOUT_MS = 3000
 
 export interface RecorderState {
   phase: 'idle' | 'starting' | 'recording'
@@ -45,12 +47,17 @@ export function createRecorder(
     microphone.record()
     state.setState({ phase: 'recording' })
     let durationMs = 0
-    while (!isStopRequested() && durationMs < MAX_RECORDING_MS) {
+    let elapsedMs = 0
+    while (durationMs < MAX_RECORDING_MS) {
       await delay(POLL_INTERVAL_MS)
-      const status = microphone.getStatus()
-      durationMs = Math.max(durationMs, status.durationMs)
-      if (!status.isRecording && durationMs > 0) break
-      state.setState({ durationMs, level: status.level })
+      elapsedMs += POLL_INTERVAL_MS
+      const [, status] = attempt(() => microphone.getStatus())
+      durationMs = Math.max(durationMs, status?.durationMs ?? 0)
+      if (isStopRequested()) break
+      if (status?.isRecording) state.setState({ durationMs, level: status.level })
+      else if (durationMs > 0) break
+      else if (elapsedMs >= START_TIMEOUT_MS)
+        throw new Error(`Recording did not start within ${START_TIMEOUT_MS} ms`)
     }
     return durationMs
   }
@@ -61,10 +68,14 @@ export function createRecorder(
   ): Promise<RecorderState['failure']> {
     if (!(await microphone.requestPermission())) return 'permissionDenied'
     if (isStopRequested()) return undefined
-    await microphone.prepare()
-    // iOS ignores a stop that arrives during `prepare`, so the request is checked again here.
-    const durationMs = isStopRequested() ? 0 : await recordUntil(isStopRequested)
+    const [, durationMs] = await attemptAsync(async () => {
+      await microphone.prepare()
+      // iOS ignores a stop that arrives during `prepare`, so the request is checked again here.
+      return isStopRequested() ? 0 : recordUntil(isStopRequested)
+    })
+    // Also after a failure, because `stop` releases the microphone.
     const uri = await microphone.stop()
+    if (durationMs === null) return 'deviceError'
     if (durationMs < MIN_RECORDING_MS) return 'tooShort'
     if (uri === undefined) return 'deviceError'
     await addRecording(noteId, { uri, durationMs })

@@ -1,9 +1,8 @@
-import { isEqual } from 'es-toolkit'
 import { EmptyFeedbackError } from '../domain/errors'
 import type { Note, NoteContent } from '../domain/note'
 import type { Notebook } from '../domain/notebook'
 import { hasFeedback, mapSections } from '../domain/sections'
-import { getWorkingContent, isBlankContent } from '../logic/notes/content'
+import { getWorkingContent, isBlankContent, isSameContent } from '../logic/notes/content'
 import { type ClosingOptions, mergeTranscriptChanges } from '../logic/notes/template'
 import { assertStudentEditable } from '../logic/plan'
 import { findById, getById, removeById, updateById } from '../logic/records'
@@ -66,7 +65,7 @@ export function editNoteContent(
   if (content === getWorkingContent(note)) return notebook
   if (note.status === 'draft') return patchNote(notebook, noteId, { content, updatedAt: now })
   return patchNote(notebook, noteId, {
-    unsavedContent: isEqual(content, note.content) ? undefined : content,
+    unsavedContent: isSameContent(content, note.content) ? undefined : content,
   })
 }
 

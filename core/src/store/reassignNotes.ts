@@ -2,7 +2,8 @@ import type { Note, NoteContent } from '../domain/note'
 import type { Notebook } from '../domain/notebook'
 import { mapSections } from '../domain/sections'
 import type { Student } from '../domain/student'
-import { splitAtName } from '../logic/nameMentions'
+import { includesName, replaceName } from '../logic/nameMentions'
+import { appendSentence } from '../logic/notes/sentences'
 import { assertStudentEditable } from '../logic/plan'
 import { findById, getById, updateById } from '../logic/records'
 import { selectClosing } from '../logic/structuring/selectClosing'
@@ -10,13 +11,14 @@ import { insertNote } from './notes'
 
 /** Replaces the name of `source` with that of `target` in all text. */
 function readdressContent(content: NoteContent, source: Student, target: Student): NoteContent {
-  const replaceName = (text: string) => splitAtName(text, source).join(target.firstName)
+  const readdressText = (text: string) => replaceName(text, source, target)
   return {
     ...content,
     assignmentId: source.classId === target.classId ? content.assignmentId : undefined,
-    transcript: replaceName(content.transcript),
-    structuredTranscript: content.structuredTranscript && replaceName(content.structuredTranscript),
-    sections: mapSections((key) => replaceName(content.sections[key])),
+    transcript: readdressText(content.transcript),
+    structuredTranscript:
+      content.structuredTranscript && readdressText(content.structuredTranscript),
+    sections: mapSections((key) => readdressText(content.sections[key])),
   }
 }
 
@@ -49,15 +51,18 @@ export function moveNote(
   const batch = notebook.batch && {
     ...notebook.batch,
     steps: notebook.batch.steps.map((step) =>
-      step.noteId === noteId ? { ...step, noteId: replacementNoteId } : step,
+      step.noteId === noteId ? { ...step, noteId: replacementNoteId, isDeferred: false } : step,
     ),
   }
   return { ...notebook, notes, batch }
 }
 
-function fillClosing(note: Note, { firstName }: Student): Note {
+/** Appends the tone's closing unless the note's closing already names `student`. */
+function personalizeClosing(note: Note, student: Student): Note {
   const { sections, tone } = note.content
-  const closing = sections.closing.trim() || selectClosing({ tone, firstName, seed: note.id })
+  if (includesName(sections.closing, student)) return note
+  const namedClosing = selectClosing({ tone, firstName: student.firstName, seed: note.id })
+  const closing = appendSentence(sections.closing, namedClosing)
   return { ...note, content: { ...note.content, sections: { ...sections, closing } } }
 }
 
@@ -71,8 +76,11 @@ export function distributeGroupNote(notebook: Notebook, noteId: string): Noteboo
     const target = findById(notebook.students, studentId)
     if (!target || target === source) return []
     const content = { ...readdressContent(original.content, source, target), recordings: [] }
-    return fillClosing({ ...original, id: `${noteId}-${index + 1}`, studentId, content }, target)
+    return personalizeClosing(
+      { ...original, id: `${noteId}-${index + 1}`, studentId, content },
+      target,
+    )
   })
-  const notes = updateById(notebook.notes, noteId, () => fillClosing(original, source))
+  const notes = updateById(notebook.notes, noteId, () => personalizeClosing(original, source))
   return copies.reduce(insertNote, { ...notebook, notes })
 }

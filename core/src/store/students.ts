@@ -1,7 +1,7 @@
 import type { Notebook } from '../domain/notebook'
 import type { Student } from '../domain/student'
 import { assertPlanAllows, assertStudentEditable } from '../logic/plan'
-import { updateById } from '../logic/records'
+import { getById, updateById } from '../logic/records'
 import { createShare } from '../logic/sharing/createShare'
 import type { Runtime } from '../ports/runtime'
 import { removeBatchSteps } from './batch'
@@ -50,6 +50,7 @@ export function moveStudent(
   classId: string,
   now: number,
 ): Notebook {
+  if (getById(notebook.students, studentId).classId === classId) return notebook
   assertPlanAllows(notebook, { type: 'addStudent', classId }, now)
   const moved = patchStudent(notebook, studentId, { classId, updatedAt: now })
   return removeBatchSteps(moved, new Set([studentId]))

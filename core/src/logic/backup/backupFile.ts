@@ -43,6 +43,7 @@ export async function encryptBackup(
 
 /** Checks everything that needs no recovery code. Throws `BackupError`. */
 export function parseBackupFile(bytes: Uint8Array): EncryptedBackup {
+  if (bytes.length > MAX_BACKUP_BYTES) throw new BackupError('tooLarge')
   if (!SIGNATURE.every((byte, index) => bytes[index] === byte)) throw new BackupError('notABackup')
   const version = bytes[SIGNATURE.length] ?? 0
   if (version > FORMAT_VERSION) throw new BackupError('newerVersion')
@@ -62,10 +63,12 @@ export async function decryptBackup(
   cipher: Cipher,
 ): Promise<Backup> {
   const { key, keyCheck } = deriveKey(recoveryCode)
-  if (!isEqual(keyCheck, encrypted.keyCheck)) throw new BackupError('wrongCode')
   try {
     return backupSchema.parse(JSON.parse(utf8toString(await cipher.decrypt(encrypted, key))))
   } catch (cause) {
-    throw new BackupError('corrupt', { cause })
+    // Compared only after a failure, so that a corrupt `keyCheck` cannot reject the right code.
+    throw new BackupError(isEqual(keyCheck, encrypted.keyCheck) ? 'corrupt' : 'wrongCode', {
+      cause,
+    })
   }
 }

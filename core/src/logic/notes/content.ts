@@ -1,3 +1,4 @@
+import { isEqual, pickBy } from 'es-toolkit'
 import type { Note, NoteContent, Recording } from '../../domain/note'
 import { SECTION_KEYS, type SectionKey } from '../../domain/sections'
 import { splitSentences } from '../structuring/splitSentences'
@@ -11,6 +12,13 @@ export function getWorkingContent(note: Note): NoteContent {
 export function isBlankContent({ recordings, themes, transcript, sections }: NoteContent): boolean {
   const texts = [transcript, ...SECTION_KEYS.map((key) => sections[key])]
   return recordings.length === 0 && themes.length === 0 && texts.every((text) => text.trim() === '')
+}
+
+/** Ignores `hasManualEdits`, and treats an undefined field as absent, as storage does. */
+export function isSameContent(left: NoteContent, right: NoteContent): boolean {
+  const isCompared = (value: unknown, key: keyof NoteContent) =>
+    value !== undefined && key !== 'hasManualEdits'
+  return isEqual(pickBy(left, isCompared), pickBy(right, isCompared))
 }
 
 export function setTranscript(content: NoteContent, transcript: string): NoteContent {

@@ -61,12 +61,14 @@ export function mergeTranscriptChanges(
 
   const previous = generateSentences(structuredTranscript, tone, closingOptions)
   const current = generateSentences(transcript, tone, closingOptions)
+  const keptSections = mapSections((key) =>
+    difference(previous[key], current[key]).reduce(removeSentence, content.sections[key]),
+  )
+  // The teacher may have made the same correction in a section and in the transcript.
+  const keptSentences = Object.values(keptSections).flatMap(splitSentences)
   const sections = mapSections((key) => {
-    const keptText = difference(previous[key], current[key]).reduce(
-      removeSentence,
-      content.sections[key],
-    )
-    return difference(current[key], previous[key]).reduce(appendSentence, keptText)
+    const addedSentences = difference(current[key], [...previous[key], ...keptSentences])
+    return addedSentences.reduce(appendSentence, keptSections[key])
   })
   const isFirstStructuring = content.engine === undefined
   if (isFirstStructuring && sections.closing === '') sections.closing = current.closing.join(' ')

@@ -4,9 +4,10 @@ export function parseWords(list: string): ReadonlySet<string> {
 }
 
 /**
- * Parses a comma-separated list of phrases. In a phrase, `a|b` accepts either word, and a base
- * form also accepts its inflections. Lists use British "-ise" spelling, which also accepts "-ize".
+ * Parses a comma-separated list of phrases, none of which may span lines. In a phrase, `a|b` accepts
+ * either word, and a base form also accepts its inflections. Lists use British "-ise" spelling, which
+ * also accepts "-ize".
  */
 export function parsePhrases(list: string): readonly string[] {
-  return list.split(',').map((phrase) => phrase.trim().replace(/\s+/g, ' '))
+  return list.trim().split(/,\s+/)
 }

@@ -9,7 +9,8 @@ const LINE_BREAK = /[\n\r\u2028\u2029]/
 /** Sentence-final punctuation, with any closing quotation marks and brackets. */
 const TERMINATOR = /[.!?…。！？؟।]+["'”’»)\]」』）]*/g
 const CJK_TERMINATOR = /[。！？]/
-const INITIALS = /^(?:\p{L}\.)*\p{L}$/u
+/** Latin, Greek and Cyrillic letters. `\p{L}` is slow to compile. */
+const INITIALS = /^(?:[a-zà-ӿ]\.)*[a-zà-ӿ]$/
 const LIST_NUMBER = /^\s*\d{1,2}$/
 /** The number of characters read on each side of a terminator. The bound keeps the scan linear. */
 const CONTEXT_LENGTH = 24

@@ -1,9 +1,9 @@
-import { uniqBy } from 'es-toolkit'
+import { memoize, uniqBy } from 'es-toolkit'
 import { KEYWORDS_BY_THEME } from '../../data/structuring/themeKeywords'
 import type { Sections } from '../../domain/sections'
 import { toComparisonKey } from '../normalizeText'
 import { createPhraseMatcher } from './text/createPhraseMatcher'
-import { isFormIn, tokenize } from './text/tokenize'
+import { isFormIn, type Token, tokenize } from './text/tokenize'
 
 const MAX_SUGGESTION_COUNT = 5
 /** Chinese and Japanese do not separate words with spaces. */
@@ -16,7 +16,20 @@ interface ThemeRequest {
   selectedThemes: readonly string[]
 }
 
+interface ParsedTheme {
+  key: string
+  text: string
+  tokens: readonly Token[]
+}
+
 const matchTheme = createPhraseMatcher(KEYWORDS_BY_THEME)
+
+/** Memoised because every tag is compared on each keystroke. The cache has one entry per tag. */
+const parseTheme = memoize((theme: string): ParsedTheme => {
+  const text = toComparisonKey(theme)
+  const key = text.replace(/z/g, 's').replace(/our\b/g, 'or').replace(/s$/, '')
+  return { key, text, tokens: tokenize(text) }
+})
 
 /** Tags for the growth areas and next steps: the teacher's earlier tags, then built-in themes. */
 export function suggestThemes({ sections, earlierThemes, selectedThemes }: ThemeRequest): string[] {
@@ -35,13 +48,13 @@ export function suggestThemes({ sections, earlierThemes, selectedThemes }: Theme
     .slice(0, MAX_SUGGESTION_COUNT)
 }
 
-function isMentioned(theme: string, text: string, wordForms: ReadonlySet<string>): boolean {
-  const key = toComparisonKey(theme)
-  if (UNSPACED_SCRIPT.test(key)) return text.includes(key)
-  return key !== '' && tokenize(key).every((token) => isFormIn(token, wordForms))
+function isMentioned(theme: string, noteText: string, wordForms: ReadonlySet<string>): boolean {
+  const { text, tokens } = parseTheme(theme)
+  if (UNSPACED_SCRIPT.test(text)) return noteText.includes(text)
+  return text !== '' && tokens.every((token) => isFormIn(token, wordForms))
 }
 
 /** Equal for tags that differ only in case, a plural "s" or British and American spelling. */
 function toThemeKey(theme: string): string {
-  return toComparisonKey(theme).replace(/z/g, 's').replace(/our\b/g, 'or').replace(/s$/, '')
+  return parseTheme(theme).key
 }

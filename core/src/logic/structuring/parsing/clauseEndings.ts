@@ -15,7 +15,7 @@ import {
 } from '../../../data/structuring/functionWords'
 import { CAUSATIVE_VERBS } from '../../../data/structuring/verbs'
 import type { TaggedTokens } from '../text/tagCues'
-import { isFormIn, isWordIn, type Token } from '../text/tokenize'
+import { isFormIn, isWordIn, isWordInAny, type Token } from '../text/tokenize'
 import {
   hasSuffix,
   isAdverb,
@@ -30,16 +30,16 @@ import {
 export function canEndClause(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const lastNonAdverb = tokens[skipAdverbs(tokens, index + 1, -1)]
-  if (isAuxiliary(lastNonAdverb) || isWordIn(lastNonAdverb, SUBJECT_PRONOUNS, CONJUNCTIONS)) {
+  if (isAuxiliary(lastNonAdverb) || isWordInAny(lastNonAdverb, SUBJECT_PRONOUNS, CONJUNCTIONS)) {
     return false
   }
   if (isWordIn(lastNonAdverb, NON_FINAL_WORDS)) return false
   if (token?.word === 'too') return !isContentWord(tokens[index + 1])
   // In "spot on" and "coming on", "on" is not a preposition.
   if (token?.isCueContinuation && token.word === 'on') return token.cue === 'praise'
-  if (isWordIn(token, PARTICLES, FINAL_ADVERBS, STANDALONE_DETERMINERS)) return true
+  if (isWordInAny(token, PARTICLES, FINAL_ADVERBS, STANDALONE_DETERMINERS)) return true
   return (
-    !isWordIn(token, DETERMINERS, PREPOSITIONS, SUBORDINATORS, DEGREE_ADVERBS) &&
+    !isWordInAny(token, DETERMINERS, PREPOSITIONS, SUBORDINATORS, DEGREE_ADVERBS) &&
     !isFormIn(token, CLAUSE_TAKING_WORDS)
   )
 }
@@ -48,7 +48,7 @@ export function canEndClause(tokens: TaggedTokens, index: number): boolean {
 export function isClearEnding(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   return (
-    isWordIn(token, FINAL_ADVERBS, OBJECT_PRONOUNS, ADVERBIAL_PARTICLES) ||
+    isWordInAny(token, FINAL_ADVERBS, OBJECT_PRONOUNS, ADVERBIAL_PARTICLES) ||
     isAdverb(token) ||
     (isPredicative(tokens, index) && isContentWord(token) && !hasSuffix(token, 'ing'))
   )
@@ -65,7 +65,7 @@ export function endsNounPhrase(tokens: TaggedTokens, index: number): boolean {
 export function takesClause(token: Token | undefined): boolean {
   return (
     isAuxiliary(token) ||
-    isWordIn(token, SUBORDINATORS, CONJUNCTIONS) ||
+    isWordInAny(token, SUBORDINATORS, CONJUNCTIONS) ||
     isFormIn(token, CLAUSE_TAKING_WORDS)
   )
 }

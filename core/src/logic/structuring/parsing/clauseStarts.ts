@@ -23,7 +23,7 @@ import {
 } from '../../../data/structuring/verbs'
 import { createPhraseMatcher } from '../text/createPhraseMatcher'
 import { isJudgement, type TaggedTokens } from '../text/tagCues'
-import { isWordIn } from '../text/tokenize'
+import { isWordIn, isWordInAny } from '../text/tokenize'
 import {
   isAuxiliary,
   isContentWord,
@@ -44,8 +44,11 @@ const matchSuggestionOpener = createPhraseMatcher({ suggestion: SUGGESTION_OPENE
 export function skipIntroductions(tokens: TaggedTokens, start: number): number {
   let index = start
   for (let count = 0; count < MAX_INTRODUCTION_COUNT; count++) {
-    if (isWordIn(tokens[index], CONJUNCTIONS, CONTRAST_WORDS)) index += 1
-    else index += matchIntroduction(tokens, index)?.tokenCount ?? 0
+    const tokenCount = isWordInAny(tokens[index], CONJUNCTIONS, CONTRAST_WORDS)
+      ? 1
+      : matchIntroduction(tokens, index)?.tokenCount
+    if (!tokenCount) break
+    index += tokenCount
   }
   return index
 }
@@ -66,10 +69,11 @@ export function findVerbAfterSubject(tokens: TaggedTokens, start: number): numbe
     const token = tokens[index]
     const previous = tokens[index - 1]
     const startsOtherNounPhrase =
-      isWordIn(token, DETERMINERS, AMBIGUOUS_PRONOUNS) &&
-      !isWordIn(previous, PREPOSITIONS, CONJUNCTIONS, DETERMINERS)
+      isWordInAny(token, DETERMINERS, AMBIGUOUS_PRONOUNS) &&
+      !isWordInAny(previous, PREPOSITIONS, CONJUNCTIONS, DETERMINERS)
     const startsOtherClause =
-      isWordIn(token, SUBJECT_PRONOUNS, SUBORDINATORS, CONTRAST_WORDS) || isPronounWithVerb(token)
+      isWordInAny(token, SUBJECT_PRONOUNS, SUBORDINATORS, CONTRAST_WORDS) ||
+      isPronounWithVerb(token)
     if (previous?.hasPause || startsOtherNounPhrase || startsOtherClause) return undefined
     if (isFiniteVerb(tokens, index)) return isWordIn(previous, CONJUNCTIONS) ? undefined : index
   }
@@ -91,7 +95,7 @@ export function startsInstruction(tokens: TaggedTokens, index: number): boolean 
   if (startsSuggestion(tokens, index)) return true
   if (token.word === 'to') return isWordIn(next, PURPOSE_VERBS)
   if (next?.word === 'of' || isAuxiliary(next)) return false
-  if (token.word === 'have') return isWordIn(next, DETERMINERS, OBJECT_PRONOUNS)
+  if (token.word === 'have') return isWordInAny(next, DETERMINERS, OBJECT_PRONOUNS)
 
   const isSubject = findVerbAfterSubject(tokens, index) !== undefined
   if (isWordIn(token, ACTION_VERBS)) return !isSubject || !isWordIn(token, NOUN_LIKE_ACTION_VERBS)

@@ -16,7 +16,7 @@ import {
 } from './clauseStarts'
 import { startsEvidentClause, startsRunOnClause } from './startsRunOnClause'
 import { isJudgement, type TaggedTokens } from '../text/tagCues'
-import { isWordIn } from '../text/tokenize'
+import { isWordIn, isWordInAny } from '../text/tokenize'
 import { isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
 
 /** The number of tokens after a comma in which a judgement makes them a clause. */
@@ -101,6 +101,6 @@ function continuesList(tokens: TaggedTokens, index: number, clause: OpenClause):
 }
 
 function hasJudgementAhead(tokens: TaggedTokens, index: number): boolean {
-  if (isWordIn(tokens[index], DEPENDENT_OPENERS, PREPOSITIONS)) return false
+  if (isWordInAny(tokens[index], DEPENDENT_OPENERS, PREPOSITIONS)) return false
   return tokens.slice(index, index + FRAGMENT_WINDOW_LENGTH).some(isJudgement)
 }

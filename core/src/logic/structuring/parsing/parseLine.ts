@@ -9,7 +9,7 @@ import { isWordIn, type Token, tokenize } from '../text/tokenize'
 import { isContentWord, isVerb } from './wordClasses'
 
 const BULLET = /^\s*[-–•*]\s/
-const NON_ASCII_LETTER = /(?![a-z])\p{L}/u
+const NON_ASCII_CHARACTER = /[^ -~]/
 
 /** The clauses from one spoken heading, or from the start of the line, to the next heading. */
 export interface Block {
@@ -43,7 +43,7 @@ export function parseLine(line: string): Block[] {
 /** Whether more of the sentence's words point to another language than to English. */
 function isForeign(tokens: readonly Token[]): boolean {
   const foreignWords = tokens.filter(
-    (token) => isWordIn(token, FOREIGN_FUNCTION_WORDS) || NON_ASCII_LETTER.test(token.word),
+    (token) => isWordIn(token, FOREIGN_FUNCTION_WORDS) || NON_ASCII_CHARACTER.test(token.word),
   )
   if (foreignWords.length === 0) return false
 

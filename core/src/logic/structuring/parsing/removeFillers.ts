@@ -14,7 +14,7 @@ import {
   SUBJECT_PRONOUNS,
 } from '../../../data/structuring/functionWords'
 import { tagCues } from '../text/tagCues'
-import { createToken, isWordIn, type Token } from '../text/tokenize'
+import { createToken, isWordIn, isWordInAny, type Token } from '../text/tokenize'
 import { isContentWord, isPronounWithVerb } from './wordClasses'
 
 /** Removes hesitations, parenthetical fillers and the fillers that open a sentence. */
@@ -58,7 +58,7 @@ function isOpeningFiller(tokens: readonly Token[], index: number): boolean {
   if (!next || token?.hasPause) return true
   if (token?.word === 'so') return isJoiningSo(next)
   return (
-    isWordIn(
+    isWordInAny(
       next,
       HESITATIONS,
       OPENING_FILLERS,
@@ -73,7 +73,7 @@ function isOpeningFiller(tokens: readonly Token[], index: number): boolean {
 /** False where "so" carries meaning: "so is the spelling", "so much better", "so proud". */
 function isJoiningSo(next: Token): boolean {
   const isJudgement = tagCues([next]).some(({ cue }) => cue === 'praise' || cue === 'criticism')
-  return !isJudgement && !isWordIn(next, AUXILIARIES, WORDS_MODIFIED_BY_SO)
+  return !isJudgement && !isWordInAny(next, AUXILIARIES, WORDS_MODIFIED_BY_SO)
 }
 
 /** Updates the last of `kept` after the removal of `filler`, which may carry punctuation. */
@@ -87,7 +87,7 @@ function mendPunctuation(kept: Token[], filler: Token): void {
   else if (
     filler.hasPause &&
     !isContentWord(previous) &&
-    !isWordIn(previous, FINAL_ADVERBS, OBJECT_PRONOUNS)
+    !isWordInAny(previous, FINAL_ADVERBS, OBJECT_PRONOUNS)
   )
     kept.push(createToken(`${bareText} `))
   else kept.push(previous)

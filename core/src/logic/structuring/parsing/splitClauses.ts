@@ -9,7 +9,7 @@ import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } f
 import { createPhraseMatcher } from '../text/createPhraseMatcher'
 import { findBoundary, type Link, type OpenClause } from './findBoundary'
 import { isJudgement, type TaggedTokens } from '../text/tagCues'
-import { isWordIn } from '../text/tokenize'
+import { isWordIn, isWordInAny } from '../text/tokenize'
 import { isAuxiliary, isFiniteVerb, skipAdverbs } from './wordClasses'
 
 /** The longest opening clause, such as "When you slow down,", that is searched for its comma. */
@@ -108,7 +108,7 @@ function findCommaEnd(tokens: TaggedTokens, start: number): number | undefined {
 function isGovernedBaseVerb(tokens: TaggedTokens, index: number): boolean {
   const previous = tokens[skipAdverbs(tokens, index, -1)]
   return (
-    isWordIn(tokens[index], ACTION_VERBS, AMBIGUOUS_VERBS) &&
+    isWordInAny(tokens[index], ACTION_VERBS, AMBIGUOUS_VERBS) &&
     (['to', 'you', 'they', 'not'].includes(previous?.word ?? '') || isAuxiliary(previous))
   )
 }

@@ -29,7 +29,7 @@ import {
   startsSuggestion,
 } from './clauseStarts'
 import type { TaggedTokens } from '../text/tagCues'
-import { isFormIn, isWordIn } from '../text/tokenize'
+import { isFormIn, isWordIn, isWordInAny } from '../text/tokenize'
 import {
   hasSuffix,
   isAuxiliary,
@@ -94,7 +94,7 @@ function hasVerbContext(tokens: TaggedTokens, index: number): boolean {
   const next = tokens[index + 1]
   if (isWordIn(next, OBJECT_PRONOUNS)) return true
 
-  const hasComplement = isWordIn(next, DETERMINERS, ADVERBIAL_PARTICLES) && next?.word !== 'this'
+  const hasComplement = isWordInAny(next, DETERMINERS, ADVERBIAL_PARTICLES) && next?.word !== 'this'
   const followsEnding = isClearEnding(tokens, index - 1) || hasSuffix(tokens[index - 1], 's')
   if (followsEnding) return hasComplement || isWordIn(next, PREPOSITIONS)
   return hasComplement && isWordIn(tokens[index], AMBIGUOUS_VERBS)
@@ -139,7 +139,7 @@ function startsGerundSubject(tokens: TaggedTokens, index: number): boolean {
   if (!hasSuffix(tokens[index], 'ing') || !isVerb(tokens[index])) return false
   const verb = tokens
     .slice(index + 1, index + MAX_GERUND_SUBJECT_LENGTH)
-    .find((token) => isAuxiliary(token) || isWordIn(token, SUBJECT_PRONOUNS, AMBIGUOUS_PRONOUNS))
+    .find((token) => isAuxiliary(token) || isWordInAny(token, SUBJECT_PRONOUNS, AMBIGUOUS_PRONOUNS))
   return isWordIn(verb, MODAL_VERBS)
 }
 

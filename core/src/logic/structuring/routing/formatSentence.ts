@@ -1,6 +1,6 @@
 import { CONCESSION_WORDS, JOINING_WORDS } from '../../../data/structuring/functionWords'
 import type { Clause } from '../parsing/splitClauses'
-import { isWordIn, joinTokens, type Token } from '../text/tokenize'
+import { isWordIn, isWordInAny, joinTokens, type Token } from '../text/tokenize'
 import { isAuxiliary, isVerb, skipAdverbs } from '../parsing/wordClasses'
 
 /** Excludes symbols whose case matters: "pH", "x = 4". */
@@ -22,7 +22,7 @@ export function capitalizeSentence(sentence: string): string {
 
 function startsWithJoiningWord(tokens: readonly Token[], isSentenceStart: boolean): boolean {
   const [first] = tokens
-  if (!isSentenceStart) return isWordIn(first, JOINING_WORDS, CONCESSION_WORDS)
+  if (!isSentenceStart) return isWordInAny(first, JOINING_WORDS, CONCESSION_WORDS)
   // "Although" is dropped only if its main clause went to another section.
   if (isWordIn(first, CONCESSION_WORDS)) return tokens[tokens.length - 1]?.hasPause === true
   return (

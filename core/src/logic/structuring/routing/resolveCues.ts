@@ -7,7 +7,7 @@ import {
 } from '../../../data/structuring/functionWords'
 import { LIGHT_VERBS } from '../../../data/structuring/verbs'
 import type { Cue, TaggedToken, TaggedTokens } from '../text/tagCues'
-import { isFormIn, isWordIn } from '../text/tokenize'
+import { isFormIn, isWordIn, isWordInAny } from '../text/tokenize'
 import {
   isAdverb,
   isAuxiliary,
@@ -100,7 +100,7 @@ function isReversible(token: TaggedToken): boolean {
 function blocksNegation(token: TaggedToken): boolean {
   return (
     token.cue !== undefined ||
-    isWordIn(token, CONJUNCTIONS, PREPOSITIONS, SUBORDINATORS) ||
+    isWordInAny(token, CONJUNCTIONS, PREPOSITIONS, SUBORDINATORS) ||
     (isVerb(token) && token.word !== 'spelling')
   )
 }

@@ -7,7 +7,7 @@ import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../../domain/
 import { skipIntroductions, startsInstruction, startsStatement } from '../parsing/clauseStarts'
 import { resolveCues } from './resolveCues'
 import { type Cue, isJudgement, type TaggedTokens } from '../text/tagCues'
-import { isWordIn } from '../text/tokenize'
+import { isWordIn, isWordInAny } from '../text/tokenize'
 import { isFiniteVerb } from '../parsing/wordClasses'
 
 export type Scores = Record<FeedbackSectionKey, number>
@@ -72,7 +72,7 @@ function hasInstruction(tokens: TaggedTokens): boolean {
 
   const openingEnd = tokens.findIndex(({ hasPause }, index) => index >= head && hasPause) + 1
   const isOpeningComplete =
-    !isWordIn(tokens[head], DEPENDENT_OPENERS, PREPOSITIONS) &&
+    !isWordInAny(tokens[head], DEPENDENT_OPENERS, PREPOSITIONS) &&
     tokens
       .slice(0, openingEnd)
       .some((token, index) => isJudgement(token) || isFiniteVerb(tokens, index))

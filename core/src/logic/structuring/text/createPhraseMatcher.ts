@@ -13,8 +13,9 @@ type PhraseMatcher<Label> = (
 
 interface Pattern<Label> {
   label: Label
-  /** The accepted words at each position. */
-  positions: ReadonlySet<string>[]
+  phrase: string
+  /** The accepted words at each position. Parsed on first use, which most phrases never reach. */
+  positions: ReadonlySet<string>[] | undefined
 }
 
 /**
@@ -27,14 +28,16 @@ export function createPhraseMatcher<Label extends string>(
   const getPatternIndex = once(() => indexByFirstWord(phrasesByLabel))
 
   return (tokens, index) => {
+    const patternIndex = getPatternIndex()
     let longest: PhraseMatch<Label> | undefined
-    for (const form of tokens[index]?.forms ?? []) {
-      for (const { label, positions } of getPatternIndex().get(form) ?? []) {
+    tokens[index]?.forms.forEach((form) => {
+      patternIndex.get(form)?.forEach((pattern) => {
+        const positions = (pattern.positions ??= parsePositions(pattern.phrase))
         if (positions.length > (longest?.tokenCount ?? 0) && matchesAt(tokens, index, positions)) {
-          longest = { label, tokenCount: positions.length }
+          longest = { label: pattern.label, tokenCount: positions.length }
         }
-      }
-    }
+      })
+    })
     return longest
   }
 }
@@ -43,15 +46,27 @@ function indexByFirstWord<Label extends string>(
   phrasesByLabel: Record<Label, Iterable<string>>,
 ): Map<string, Pattern<Label>[]> {
   const patternIndex = new Map<string, Pattern<Label>[]>()
+
+  function addPattern(word: string, pattern: Pattern<Label>): void {
+    const patterns = patternIndex.get(word)
+    if (patterns) patterns.push(pattern)
+    else patternIndex.set(word, [pattern])
+  }
+
   for (const label in phrasesByLabel) {
     for (const phrase of phrasesByLabel[label]) {
-      const positions = phrase.split(' ').map((words) => new Set(words.split('|')))
-      for (const word of positions[0] ?? []) {
-        patternIndex.set(word, [...(patternIndex.get(word) ?? []), { label, positions }])
-      }
+      const pattern = { label, phrase, positions: undefined }
+      const spaceIndex = phrase.indexOf(' ')
+      const firstPosition = spaceIndex === -1 ? phrase : phrase.slice(0, spaceIndex)
+      if (!firstPosition.includes('|')) addPattern(firstPosition, pattern)
+      else for (const word of firstPosition.split('|')) addPattern(word, pattern)
     }
   }
   return patternIndex
+}
+
+function parsePositions(phrase: string): ReadonlySet<string>[] {
+  return phrase.split(' ').map((words) => new Set(words.split('|')))
 }
 
 /** A phrase does not match across a pause. */

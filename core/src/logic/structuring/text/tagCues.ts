@@ -49,14 +49,14 @@ const matchCue = createPhraseMatcher(PHRASES_BY_CUE)
 export function tagCues(tokens: readonly Token[]): TaggedToken[] {
   let cue: Cue | undefined
   let cueEnd = 0
-  return tokens.map((token, index) => {
+  return tokens.map(({ text, word, forms, wordClass, hasPause }, index) => {
     const isCueContinuation = index < cueEnd
     if (!isCueContinuation) {
       const match = matchCue(tokens, index)
-      cue = match?.label ?? inferCueFromPrefix(token.word)
+      cue = match?.label ?? inferCueFromPrefix(word)
       cueEnd = index + (match?.tokenCount ?? 1)
     }
-    return { ...token, cue, isCueContinuation }
+    return { text, word, forms, wordClass, hasPause, cue, isCueContinuation }
   })
 }
 

@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../../normalizeText'
+import { classifyWord, type WordClass } from './classifyWord'
 import { listWordForms, normalizeWord } from './wordForms'
 
 /** A word with its punctuation, a following dash and a following space. */
@@ -11,6 +12,7 @@ export interface Token {
   word: string
   /** `word`, followed by its possible base forms. */
   forms: readonly string[]
+  wordClass: WordClass
   /** Whether a comma, colon, semicolon, dash or ellipsis follows the word. */
   hasPause: boolean
 }
@@ -21,7 +23,13 @@ export function tokenize(sentence: string): Token[] {
 
 export function createToken(text: string): Token {
   const word = normalizeWord(text)
-  return { text, word, forms: listWordForms(word), hasPause: TRAILING_PAUSE.test(text) }
+  return {
+    text,
+    word,
+    forms: listWordForms(word),
+    wordClass: classifyWord(word),
+    hasPause: TRAILING_PAUSE.test(text),
+  }
 }
 
 export function joinTokens(tokens: readonly Token[]): string {
@@ -31,12 +39,19 @@ export function joinTokens(tokens: readonly Token[]): string {
     .trim()
 }
 
-/** Whether the exact word of `token` is in one of `wordLists`. */
-export function isWordIn(token: Token | undefined, ...wordLists: ReadonlySet<string>[]): boolean {
+/** Whether the exact word of `token` is in `words`. */
+export function isWordIn(token: Token | undefined, words: ReadonlySet<string>): boolean {
+  return token !== undefined && words.has(token.word)
+}
+
+export function isWordInAny(
+  token: Token | undefined,
+  ...wordLists: ReadonlySet<string>[]
+): boolean {
   return token !== undefined && wordLists.some((words) => words.has(token.word))
 }
 
-/** Whether `token` is any form of a word in one of `wordLists`. */
-export function isFormIn(token: Token | undefined, ...wordLists: ReadonlySet<string>[]): boolean {
-  return token?.forms.some((form) => wordLists.some((words) => words.has(form))) ?? false
+/** Whether `token` is any form of one of `words`. */
+export function isFormIn(token: Token | undefined, words: ReadonlySet<string>): boolean {
+  return token?.forms.some((form) => words.has(form)) ?? false
 }

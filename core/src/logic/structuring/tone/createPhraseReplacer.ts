@@ -7,20 +7,33 @@ import { escapeRegExp, upperFirst } from 'es-toolkit'
 export function createPhraseReplacer(
   replacements: Readonly<Record<string, string>>,
 ): (text: string) => string {
-  const phrases = Object.keys(replacements)
-    .sort((left, right) => right.length - left.length)
-    .map(escapeRegExp)
-  const pattern = new RegExp(`(?<![^\\s(])(an? )??(${phrases.join('|')})(?=$|[\\s.,;:!?)])`, 'gi')
+  const phrases = Object.keys(replacements).sort((left, right) => right.length - left.length)
 
-  return (text) =>
-    text.replace(pattern, (match, article: string | undefined, phrase: string, offset: number) => {
-      const replacement = replacements[phrase.toLowerCase()]
-      const isName = offset > 0 && /^[A-Z][a-z]/.test(phrase)
-      if (replacement === undefined || isName) return match
+  return (text) => {
+    // One pattern for all `phrases` takes milliseconds to compile, and most sentences contain none.
+    const lowerCaseText = text.toLowerCase()
+    const candidates = phrases.filter((phrase) => lowerCaseText.includes(phrase))
+    if (candidates.length === 0) return text
 
-      const result = article ? `${selectArticle(replacement)} ${replacement}` : replacement
-      return offset === 0 && /^[A-Z]/.test(match) ? upperFirst(result) : result
-    })
+    return text.replace(
+      createPattern(candidates),
+      (match, article: string | undefined, phrase: string, offset: number) => {
+        const replacement = replacements[phrase.toLowerCase()]
+        const isName = offset > 0 && /^[A-Z][a-z]/.test(phrase)
+        if (replacement === undefined || isName) return match
+
+        const result = article ? `${selectArticle(replacement)} ${replacement}` : replacement
+        return offset === 0 && /^[A-Z]/.test(match) ? upperFirst(result) : result
+      },
+    )
+  }
+}
+
+function createPattern(phrases: readonly string[]): RegExp {
+  return new RegExp(
+    `(?<![^\\s(])(an? )??(${phrases.map(escapeRegExp).join('|')})(?=$|[\\s.,;:!?)])`,
+    'gi',
+  )
 }
 
 function selectArticle(phrase: string): string {

@@ -33,7 +33,7 @@ const EXPANSIONS: readonly (readonly [RegExp, string])[] = [
 
 /** A question is left as it is, because "why don't you" cannot be expanded in place. */
 export function expandContractions(text: string): string {
-  if (text.includes('?') || /^why\b/i.test(text)) return text
+  if (!/['’]/.test(text) || text.includes('?') || /^why\b/i.test(text)) return text
   return EXPANSIONS.reduce(
     (result, [pattern, expansion]) => result.replace(pattern, expansion),
     text,

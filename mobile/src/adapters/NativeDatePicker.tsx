@@ -1,25 +1,42 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { parseCalendarDate, toCalendarDate } from '@saywell/core/logic/dates'
+import { useEffect, useEffectEvent } from 'react'
 import { Platform } from 'react-native'
 import type { DatePickerProps } from '../app/services'
 import { useColors } from '../app/theme'
 
-/** An inline calendar on iOS, and a dialog that closes on selection on Android. */
-export function NativeDatePicker({ label, value, onChange, onClose }: DatePickerProps) {
+function InlineCalendar({ label, value, onChange }: DatePickerProps) {
   const colors = useColors()
-  const isInline = Platform.OS === 'ios'
   return (
     <DateTimePicker
       accessibilityLabel={label}
       mode="date"
-      display={isInline ? 'inline' : 'default'}
+      display="inline"
       accentColor={colors.accent}
       value={parseCalendarDate(value)}
-      onValueChange={(_event, date) => {
-        if (!isInline) onClose()
-        onChange(toCalendarDate(date))
-      }}
-      onDismiss={onClose}
+      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
     />
   )
 }
+
+/** Opens once. The library's component reopens on each render, which resets the selected day. */
+function CalendarDialog({ value, onChange, onClose }: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseCalendarDate(value),
+      onValueChange(_event, date) {
+        onClose()
+        onChange(toCalendarDate(date))
+      },
+      onDismiss: onClose,
+    }),
+  )
+  useEffect(() => {
+    openDialog()
+    return () => void DateTimePickerAndroid.dismiss('date')
+  }, [])
+  return null
+}
+
+export const NativeDatePicker = Platform.OS === 'ios' ? InlineCalendar : CalendarDialog

@@ -21,6 +21,8 @@ export const expoCipher: Cipher = {
 
   async decrypt({ iv, ciphertext }, key) {
     const sealedData = AESSealedData.fromParts(iv, ciphertext, TAG_BYTE_COUNT)
-    return aesDecryptAsync(sealedData, await importKey(key))
+    const output = await aesDecryptAsync(sealedData, await importKey(key))
+    // Android returns its whole output buffer, whose size is only an upper bound on the plaintext.
+    return output.subarray(0, ciphertext.length - TAG_BYTE_COUNT)
   },
 }

@@ -1,5 +1,5 @@
 import type { Microphone } from '@saywell/core/ports/microphone'
-import { clamp } from 'es-toolkit'
+import { clamp, isPlainObject } from 'es-toolkit'
 import {
   type AudioRecorder,
   getRecordingPermissionsAsync,
@@ -20,7 +20,7 @@ const SPEECH_OPTIONS: RecordingOptions = {
 }
 const SILENCE_DECIBELS = -55
 
-/** iOS requires `playsInSilentMode` to record, and plays through the earpiece while it may. */
+/** iOS requires `playsInSilentMode` to record, and resumes a recorder by itself while it may. */
 function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true })
 }
@@ -50,18 +50,12 @@ function createMicrophone(recorder: AudioRecorder): Microphone {
     },
 
     async stop() {
-      // A failed stop still resolves on Android, which reports the error as an event.
-      const errors: (string | null)[] = []
-      const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
-        if (status.hasError) errors.push(status.error)
-      })
-      try {
-        await recorder.stop()
-        await setRecordingAllowed(false)
-      } finally {
-        subscription.remove()
-      }
-      return errors.length === 0 && recorder.uri ? recorder.uri : undefined
+      // Typed as void, but Android resolves to a status, which has no `url` if the stop failed.
+      const stopping: Promise<unknown> = recorder.stop()
+      const status = await stopping
+      await setRecordingAllowed(false)
+      const hasFailed = isPlainObject(status) && !('url' in status)
+      return !hasFailed && recorder.uri ? recorder.uri : undefined
     },
   }
 }

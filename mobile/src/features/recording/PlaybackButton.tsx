@@ -11,7 +11,8 @@ import { showSnackbar } from '../../ui/Snackbar'
 
 export function PlaybackButton({ fileName, ordinal }: { fileName: string; ordinal: number }) {
   const { audioStore, recorder, recorderState } = useApp()
-  const player = useAudioPlayer()
+  // By default iOS deactivates the audio session 100 ms after a pause, even during a new take.
+  const player = useAudioPlayer(null, { keepAudioSessionActive: true })
   const { playing } = useAudioPlayerStatus(player)
   const isRecording = useStore(recorderState, (state) => state.phase !== 'idle')
   const isPausedByUser = useRef(false)

@@ -2,6 +2,7 @@ import { wording } from '@saywell/core/data/wording'
 import Mic from 'lucide-react-native/icons/mic'
 import Square from 'lucide-react-native/icons/square'
 import { useRef } from 'react'
+import type { GestureResponderEvent } from 'react-native'
 import { createStyles, RADIUS } from '../../app/theme'
 import { Icon } from '../../ui/Icon'
 import { Touchable } from '../../ui/Touchable'
@@ -19,37 +20,37 @@ interface RecordButtonProps {
 /** Records while held. A short tap, or a screen reader's activation, toggles recording instead. */
 export function RecordButton({ isRecording, onStart, onStop }: RecordButtonProps) {
   const styles = useStyles()
-  const press = useRef({ hasToggled: false, isHeld: false })
+  const press = useRef({ hasToggled: false, startTime: 0 })
   const toggleRecording = isRecording ? onStop : onStart
 
-  function handlePressIn() {
-    press.current = { hasToggled: true, isHeld: false }
+  function handlePressIn({ timeStamp }: GestureResponderEvent) {
+    press.current = { hasToggled: true, startTime: timeStamp }
     toggleRecording()
   }
 
-  function handleLongPress() {
-    press.current = { hasToggled: false, isHeld: true }
+  // `onLongPress` cannot detect the hold, because a drift of 10 points cancels it.
+  function handlePressOut({ timeStamp }: GestureResponderEvent) {
+    if (isRecording && timeStamp - press.current.startTime >= HOLD_THRESHOLD_MS) onStop()
   }
 
-  function handlePressOut() {
-    if (press.current.isHeld) onStop()
+  function resetPress() {
+    press.current.hasToggled = false
   }
 
   // A screen reader sends `onPress` without `onPressIn`.
   function handlePress() {
     if (!press.current.hasToggled) toggleRecording()
-    press.current.hasToggled = false
+    resetPress()
   }
 
   return (
     <Touchable
       label={isRecording ? wording.recording.stop : wording.recording.start}
-      delayLongPress={HOLD_THRESHOLD_MS}
       pressRetentionOffset={HOLD_RETENTION_DISTANCE}
       onPressIn={handlePressIn}
-      onLongPress={handleLongPress}
       onPressOut={handlePressOut}
       onPress={handlePress}
+      onTouchCancel={resetPress}
       style={[styles.button, isRecording && styles.recording]}
     >
       <Icon icon={isRecording ? Square : Mic} color="onAccent" size={28} />

@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { wording } from '@saywell/core/data/wording'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import { type ReactNode, useEffect, useRef } from 'react'
-import { ScrollView, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { View } from 'react-native'
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CONTENT_COLUMN, createStyles, SPACING } from '../app/theme'
 import { Header, type HeaderProps } from './Header'
@@ -12,6 +17,8 @@ import { Snackbar } from './Snackbar'
 
 /** Lets the last item scroll clear of the snackbar and the floating button. */
 export const SCROLL_END_PADDING = 104
+/** Keeps the hint or error under the focused field clear of the footer and the keyboard. */
+const CARET_MARGIN = 48
 
 export interface ScreenProps extends Omit<HeaderProps, 'backAction'> {
   children: ReactNode
@@ -45,13 +52,17 @@ export function Screen({
     label: wording.common.back,
     onPress: () => navigation.goBack(),
   }
-  const scrollView = useRef<ScrollView>(null)
+  // Scrollable content runs under the keyboard and follows the caret. A list is resized instead.
+  const stickyProps = { enabled: isScrollable, offset: { opened: bottomInset } }
+  const [footerBandHeight, setFooterBandHeight] = useState(bottomInset)
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null)
   useEffect(() => {
     if (scrollResetKey !== undefined) scrollView.current?.scrollTo({ y: 0, animated: false })
   }, [scrollResetKey])
 
   return (
     <KeyboardAvoidingView
+      enabled={!isScrollable}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
@@ -60,24 +71,29 @@ export function Screen({
       <SaveFailureBanner />
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             ref={scrollView}
+            bottomOffset={footerBandHeight - bottomInset + CARET_MARGIN}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           children
         )}
-        <View style={styles.overlay}>
+        <KeyboardStickyView {...stickyProps} pointerEvents="box-none" style={styles.overlay}>
           {floatingButton}
           <Snackbar />
-        </View>
+        </KeyboardStickyView>
       </View>
-      <View style={[Boolean(footer) && styles.footerBand, { paddingBottom: bottomInset }]}>
+      <KeyboardStickyView
+        {...stickyProps}
+        onLayout={(event) => setFooterBandHeight(event.nativeEvent.layout.height)}
+        style={[Boolean(footer) && styles.footerBand, { paddingBottom: bottomInset }]}
+      >
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </KeyboardStickyView>
     </KeyboardAvoidingView>
   )
 }
@@ -98,7 +114,6 @@ const useStyles = createStyles((colors) => ({
     bottom: 0,
     gap: SPACING.md,
     padding: SPACING.lg,
-    pointerEvents: 'box-none',
   },
   footerBand: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
   footer: {

@@ -42,7 +42,14 @@ export function Sheet({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
-      <View role="dialog" aria-modal aria-label={title} style={styles.column}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        collapsable={false}
+        onAccessibilityEscape={dismiss}
+        style={styles.column}
+      >
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

@@ -129,10 +129,12 @@ it('no sequence of faults leaves a record online that cannot be revoked', async 
       for (const { startOperation, runWithFault, deliversStalledRequest } of steps) {
         const method = startOperation === publishStudent ? 'uploadRecord' : 'deleteRecord'
         const sendsRequest = method === 'uploadRecord' || getShare(context).mayBeOnline
-        const deliverRequest = await (runWithFault && sendsRequest
-          ? runWithFault(method, startOperation)
-          : startOperation())
-        if (deliverRequest) pendingDeliveries.push(deliverRequest)
+        if (runWithFault && sendsRequest) {
+          const deliverRequest = await runWithFault(method, startOperation)
+          if (deliverRequest) pendingDeliveries.push(deliverRequest)
+        } else {
+          await startOperation()
+        }
         if (deliversStalledRequest) await pendingDeliveries.shift()?.()
 
         const { token, mayBeOnline } = getShare(context)

@@ -31,7 +31,9 @@ export const ADVICE = parsePhrases(`
   he's|she's|you're to, needs now to, now need, advice be, tip be, the key|trick is to,
   can improve|strengthen|boost|raise his|her|their|your|this|it,
   be advised|requested|suggested|encouraged, a good|great|fun|useful|simple way to,
-  to focus|work on next, back up your|each|every|his|her,
+  to focus|work on next, will need|have to, you'll|he'll|she'll|they'll need|have|want to,
+  would|may|might|could be helpful|useful|beneficial|wise|sensible|worthwhile,
+  i'd expect|point|get to|him|her|them|more,
   would|will|might|may benefit|help|profit|gain|strengthen|improve|boost|enhance|lift|support,
   could benefit|help|strengthen|boost|enhance|support, could improve by|his|her|their|your|this|it,
   my|one|a recommendation, priority now|is, feel free to

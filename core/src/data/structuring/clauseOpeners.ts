@@ -6,10 +6,13 @@ export const INTRODUCTIONS = {
     please, maybe, perhaps, next time|term|week|lesson|year, for next time|term|week|lesson,
     going|moving forward|forwards, from now on, in future, in the future, for homework, tomorrow,
     tonight, at home, to improve, over the summer|holidays|break|weekend, now, then, next, first,
-    just, always, never, also, instead, ideally, finally, definitely, really, simply, carefully
+    just, always, never, also, instead, ideally, finally, definitely, really, simply, carefully,
+    firstly, secondly, lastly, additionally, alternatively, in addition, in order, briefly,
+    explicitly, regularly
   `),
   statement: parsePhrases(`
     unfortunately, sadly, sometimes, occasionally, overall, honestly, at the moment, at times,
+    after that, mind you,
     right now, so far, that said, on the plus|positive|down side, on the other hand, otherwise
   `),
 }
@@ -17,6 +20,7 @@ export const INTRODUCTIONS = {
 /** Phrases that open a suggestion without an imperative or a subject of their own. */
 export const SUGGESTION_OPENERS = parsePhrases(`
   let's, don't, do not, how|what about, why not, why don't, even better if, can|could you,
+  back up your|each|every|his|her,
   make sure, be sure, remember to, try, please, have a|another go|look|think|read|try|listen
 `)
 
@@ -40,5 +44,5 @@ export const CONTRAST_OPENERS = parsePhrases(`
 export const FRAGMENT_OPENERS = parseWords(`
   good great lovely nice excellent brilliant fantastic superb wonderful beautiful amazing awesome
   outstanding impressive terrific perfect solid strong weak poor messy sloppy careless shaky no not
-  too
+  too fabulous gorgeous
 `)

@@ -64,7 +64,13 @@ export const CRITICISM = [
   hard|difficult|tricky|challenging|tough for, hard|tough|difficult time, slow to,
   tend|tendency|prone to, find it|this|that|them|these hard|difficult|tricky|challenging|tough,
   rely on|heavily|upon, be|remain|still|become a|an problem|issue|challenge|barrier|battle,
-  problem|issue be|with, have problems|issues, main|only|biggest|real|some|several problem|issue,
+  problem|issue be|with, have|cause problems|issues,
+  main|only|biggest|real|some|several|minor|major|serious|ongoing|recurring|slight problem|issue,
+  behaviour|behavior|attendance|grammar|grammatical|spelling|formatting|timing problem|issue,
+  a few problems|issues, there be problems|issues, get the better|best of, come unstuck,
+  difficult|challenging|tough|rough|rocky term|year|start|semester|quarter|week,
+  take a knock|dip|hit, take shortcuts, under grade|target|expectations, capable of a higher|better,
+  than be necessary, than necessary, stop|fall short,
   comma splice, below average|expectations|grade|target|expected|standard|age|the|where|what,
   well below|behind|short, well under|over, room|scope for|to,
   area of|for concern|growth|improvement|development,
@@ -113,19 +119,22 @@ export const CRITICISM = [
 /** Wording that leans to criticism, and is criticism after a linking verb: "the ending is flat". */
 export const MILD_CRITICISM = [
   ...parseWords(`
-  hard harder difficult tricky tough challenging problem issue gap late slow low short brief thin
+  hard harder difficult tricky tough challenging gap late slow low little short brief thin
   flat narrow basic generic predictable descriptive informal casual loose stiff rough faint muddy
   blank empty quiet loud noisy shy passive stuck behind reverse upset tired bored variable varies
   mixed odd random heavy still sometimes occasionally somewhat slightly rather instead lose drop
-  slip dip decline fade drag guess copied copies repeats chat chatting shout grab snatch argues
+  slip dip decline fade drag guess copied copies repeats chat chatting shout snatch argues
   pushes pushed hitting crash freeze collapse wobble blur flinch affect incident detention reminders
-  prompting jumps switches stops hardest tiny forced slower cries cried tears fight kick poke
+  prompting jumps switches stops hardest tiny forced slower cries cried tears fight kicked poke
   vaguely assume dominate merely partial partly loosely dense lengthy cramp rigid limp crack leak
   stall rattle squeak bleed spill broke broken delay doubt fear excuse blame phone negative dispute
   conflict anecdotal fragment assertion generalisation colloquial slang jargon tangent supervised
   supervision encouragement redirection drown overpower obscure restrict prevent limits hurry coast
   sleepy apparently supposedly doodle giggle whisper chatter socialise interruption only below
   minimum demanding reassurance assistance approaching emerging dated dependent repetition arbitrary
+  daunting rare modest scattered astray adrift sidetracked sluggish
+  laboured labored strained cautious tentative reserved reticent resists resisted diminish stagnant
+  sparingly bare ordinary approval check-ins
 `),
   ...parsePhrases(`
   a little, a touch, the same, kind|sort of, with support|help|assistance|guidance,
@@ -133,9 +142,14 @@ export const MILD_CRITICISM = [
   where is|are|was|were, where's, what happened, half the|of, on the short|slow|thin side,
   keeps|kept|keep forgetting|changing|switching|losing|dropping|talking|getting|leaving|stopping,
   come in early, quite|very|rather|pretty long|fast|small|general|broad|simple|similar|dark,
-  speed up, much more, talk over|during|while, can be|become|get|seem
+  speed up, talk over|during|while, can be|become|get|seem
 `),
 ]
+
+/** Mild criticism that describes the task, not the student, when it stands before a noun. */
+export const DIFFICULTY_WORDS = parseWords(`
+  hard harder hardest difficult tricky tough challenging demanding daunting
+`)
 
 /** A stated need is a growth area, unless the words around it make it a next step. */
 export const NEEDS = parsePhrases(`

@@ -32,7 +32,9 @@ export const AUXILIARIES = parseWords(`
 export const MODAL_VERBS = parseWords('would will might may could should')
 
 /** A clause does not end at one of these, even if adverbs follow. */
-export const NON_FINAL_WORDS = parseWords("to not be been let's")
+export const NON_FINAL_WORDS = parseWords(`
+  to not be been let's need needs require requires find finds include includes
+`)
 
 export const PREPOSITIONS = parseWords(`
   of to in on at for with from by about into onto as than like between during without within across
@@ -99,10 +101,19 @@ export const STANDALONE_DETERMINERS = parseWords(`
   her this one two three four five six ten more all half both each
 `)
 
+/** These open a condition or a time, which belongs with the main clause after it. */
+export const CONDITION_OPENERS = parseWords('if when whenever unless before after once')
+
 /** A clause that opens with one of these cannot stand alone. */
 export const DEPENDENT_OPENERS = parseWords(`
   when whenever if unless because since until before after once as despite which who where what even
   especially particularly including
+`)
+
+/** Words in "-ing" that are usually nouns, so they take no object. */
+export const NOUNS_IN_ING = parseWords(`
+  reading writing handwriting spelling listening speaking thinking working learning understanding
+  reasoning drawing painting opening ending beginning meaning setting timing morning evening thing
 `)
 
 /** Frequent words of other Latin-script languages that are not English words. */

@@ -16,7 +16,8 @@ export const RESOLVERS = parsePhrases(`
   no more, used to, reduced, free of|from, overcome, fix, corrected, corrects, correcting,
   self-correct, spot, catch, solve, resolve, tackle, stopped, eliminated, learn from, cope with,
   deal with, work|push through, sorted out, admit, identifies, identified, zero, checks|checked for,
-  checks|checked|edits|proofreads his|her|their|your work|writing for, resist, recover from,
+  checks|checked|edits|proofreads his|her|their|your work|writing for, resist the urge|temptation, resist distractions,
+  stay|keep out of, refrain from, recover from,
   bounce back from, minimises|minimised
 `)
 
@@ -48,5 +49,7 @@ export const NEUTRAL_PHRASES = parsePhrases(`
   only child, lot|loads|plenty|full|number|couple of, concerned, full stop, capital letter,
   times table, speech|question|quotation|exclamation mark, place value, topic sentence, eye contact,
   word order|choice|count, on the other hand, best fit line, the way you|he|she|they|it|you've|the,
+  underlined, underlining, underlying, underpin, undertake, overarching, overlap, unexpected, unpack,
+  uncover, unfold, unlock, can be found|seen, that said, in order to,
   mind you, at least, this week|term|quarter|semester|year|time|morning|half
 `)

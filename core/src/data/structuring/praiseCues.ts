@@ -27,7 +27,9 @@ export const PRAISE = [
   accomplished incisive shrewd ingenious tenacious tireless studious proactive amiable affable
   personable likeable likable gracious selfless tactful thoroughly wisely privilege wealth
   exceptionally praiseworthy enrich standout hilarious riveting vibrant self-assured self-reliant
-  self-disciplined self-starter tenacity excellence mastery
+  self-disciplined self-starter tenacity excellence mastery superior extraordinary brilliance avid
+  voracious receptive intelligent unwavering unfailing overjoyed glad congrats punchy slick cracker
+  compliment applaud
 `),
   ...parsePhrases(`
   i|we like|liked, i|we really|do|particularly|especially|also like|liked, spot on, on point,
@@ -37,7 +39,8 @@ export const PRAISE = [
   always try your|their best, best yet|work|piece|effort|part|bit|thing,
   one of the|your|his|her best, personal best, come on|along, come a long way, pay off,
   blow me|us away, stand out, a credit to, to his|her|their|your credit, above and beyond,
-  extra mile, take pride|care|initiative, with ease,
+  extra mile, takes|took|taken|taking pride|care|initiative, you take pride|care|initiative,
+  with ease,
   above average|expectations|grade|target|expected, on track, keep it|this up, keep up the,
   keep being, way to go, meet|meeting expectations,
   meet the|all expectations|standard|criteria|brief,
@@ -78,7 +81,11 @@ export const PRAISE = [
   bright future, ignores|ignored distractions, good luck, best wishes,
   have a great|wonderful|lovely|good|happy|safe|fantastic summer|holiday|break|weekend, rock solid,
   not have asked|done|wished|hoped for|more|better, throws|threw himself|herself, unfazed,
-  to his|her|their potential|ability, to potential, thirst for
+  to his|her|their potential|ability, to potential, thirst for, to full capacity|potential, lot|much|plenty to like|admire|enjoy|celebrate,
+  challenges|pushes|stretches|challenged|pushed|pushing|challenging himself|herself|themselves,
+  getting|gotten quicker|faster|smoother|steadier, go out of his|her|their|your way,
+  errors|mistakes|absences have decreased|reduced|dropped|fallen|gone|disappeared,
+  errors|mistakes|absences be rare|few|infrequent|minimal, anxious|eager to please|learn|help
 `),
 ]
 
@@ -109,6 +116,9 @@ export const MILD_PRAISE = [
   steadfast earnest attuned aware mindful purposeful strategic scholarly robust depth breadth
   originality competence proficiency expertise eloquence courtesy generosity honesty diligence
   courage courageous zest zeal keenness eagerness willingness fascination accomplishment award prize
+  advanced deep wide distinctive unique fresh favourite favorite quickly intuitive wise unaided
+  unprompted self-control self-discipline stamina poise charisma contagious infectious
+  reliability creditable acceptable adequate capably ably cooperation consistency effectiveness
 `),
   ...parsePhrases(`
   on time|task|topic|target, in tune|time|detail|depth, make sense, join in, take part|turns,
@@ -116,22 +126,30 @@ export const MILD_PRAISE = [
   take responsibility|ownership, get along, pay attention, follow directions|instructions|rules,
   in order, hand up, to the letter, from memory, by heart, first time, on the ball, in character,
   interest in, best behaviour|behavior, the gist, for fun|pleasure,
-  challenging|difficult|hard|complex|tricky|demanding text|book|vocabulary|concept|idea, a sound,
+  a sound, sound knowledge|understanding|grasp|reasoning, at the expected, follows|followed through,
+  goes|went|gone beyond, look forward, shape up, make friends, many friends, pick out, struck by,
+  you know the|your|how|all,
   look after, care for|about, bounce back, standard|level|quality be high
 `),
 ]
 
-/** Verbs that report what the student did or can do. They count only when nothing else does. */
+/** Verbs that credit a skill without judging it: "you labelled the axes". */
+export const SKILL_VERBS = parseWords(`
+  can demonstrate display exhibit use included explain describe identify apply complete create label
+  cite link compare analyse evaluate recognise calculate justify infer define predict interpret
+  classify investigate construct compose connect organise integrate incorporate distinguish
+  synthesise illustrate convey capture establish
+`)
+
+/** Verbs that report what the student did, which can also be a fault: "you added the powers". */
 export const FAINT_PRAISE = parseWords(`
-  can always show demonstrate display use include explain describe identify apply complete finish
-  create build produce label cite quote support link compare analyse evaluate recognise calculate
-  check answer record plan choose select present provide add attempt keep handle lead make give read
-  write count ask draw sing measure predict summarise retell interpret research revise practise
-  follow sort classify order match name locate recall define discuss explore investigate observe
-  design construct compose perform communicate express respond develop learn study estimate multiply
-  subtract divide convert connect contribute offer suggest consider reflect justify infer organise
-  maintain meet cover address recite speak think engage take bring gain grow capture convey
-  establish manage represent pose weigh adapt acquire attain accomplish assist employ utilise
-  exhibit possess embrace illustrate integrate incorporate outline distinguish determine formulate
-  generate initiate sustain synthesise value welcome
+  always show include finish build produce quote support check answer record plan choose select
+  present provide add attempt keep handle lead make give read write count ask draw sing measure
+  summarise retell research revise practise follow sort order match name locate recall discuss
+  explore observe design perform communicate express respond develop learn study estimate multiply
+  subtract divide convert contribute offer suggest consider reflect maintain meet cover address
+  recite speak think engage take bring gain grow manage represent pose weigh adapt acquire attain
+  accomplish assist employ utilise possess embrace outline determine formulate generate initiate
+  sustain value welcome adjust settle wait raise model test prepare attend submit translate
+  pronounce decode blend edit sequence
 `)

@@ -2,14 +2,14 @@ import { describe, expect, it } from 'vitest'
 import { removePunctuation, scoreFixture } from '../../../../test/fixtures/dictation/scoreFixture'
 
 describe.each([
-  { name: 'notes', fileName: 'development-notes.txt', minAccuracy: 0.94 },
+  { name: 'notes', fileName: 'development-notes.txt', minAccuracy: 0.97 },
   {
     name: 'unpunctuated notes',
     fileName: 'development-notes.txt',
     transformText: removePunctuation,
-    minAccuracy: 0.86,
+    minAccuracy: 0.9,
   },
-  { name: 'report comments', fileName: 'development-comments.txt', minAccuracy: 0.95 },
+  { name: 'report comments', fileName: 'development-comments.txt', minAccuracy: 0.96 },
 ])('development $name', ({ fileName, transformText, minAccuracy }) => {
   const score = scoreFixture(fileName, transformText)
 
@@ -17,7 +17,7 @@ describe.each([
     expect(score.accuracy).toBeGreaterThanOrEqual(minAccuracy)
   })
 
-  it('routes under a tenth of the criticism to strengths', () => {
-    expect(score.criticismInStrengthsCount / score.criticismCount).toBeLessThan(0.1)
+  it('routes under a twentieth of the criticism to strengths', () => {
+    expect(score.criticismInStrengthsCount / score.criticismCount).toBeLessThan(0.05)
   })
 })

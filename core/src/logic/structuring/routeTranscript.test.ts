@@ -43,6 +43,20 @@ describe('splitting', () => {
     expectSections('i love the words you chose', { strengths: ['I love the words you chose.'] })
   })
 
+  it.each([
+    ['for your second draft try a shorter title', 'For your second draft try a shorter title.'],
+    ['if he wants a merit he should cite more', 'If he wants a merit he should cite more.'],
+  ])('keeps the opening phrase of %j with its main clause', (transcript, expected) => {
+    expectSections(transcript, { nextSteps: [expected] })
+  })
+
+  it('splits unpunctuated speech before an "-ing" subject', () => {
+    expectSections('you mastered the formula sketching the curve was harder', {
+      strengths: ['You mastered the formula.'],
+      growthAreas: ['Sketching the curve was harder.'],
+    })
+  })
+
   it.each(['', ' \n ', 'Um, uh.'])('returns empty sections for %j', (transcript) => {
     expectSections(transcript, {})
   })
@@ -59,6 +73,8 @@ describe('cues', () => {
     'Excellent essay on crop failure.',
     'You should be proud of this.',
     'A well-argued essay.',
+    'She shows curiosity with tricky puzzles.',
+    'You covered the required topics correctly.',
   ])('routes %j to strengths', (sentence) => {
     expectSections(`Spelling is weak.\n${sentence}`, {
       growthAreas: ['Spelling is weak.'],
@@ -76,6 +92,7 @@ describe('cues', () => {
     'You should have labelled the axes.',
     'Good ideas without a clear structure.',
     'The argument is unconvincing.',
+    'He finds neat presentation hard.',
     'He needs to slow down and check his work.',
   ])('routes %j to growth areas', (sentence) => {
     expectSections(sentence, { growthAreas: [sentence] })
@@ -91,6 +108,8 @@ describe('cues', () => {
     'A good idea would be a checklist.',
     'He should reread p. 12 with Mr. Lee.',
     'Next time you need to check.',
+    'Personalise the greeting.',
+    'She will need to bring a compass.',
   ])('routes %j to next steps', (sentence) => {
     expectSections(sentence, { nextSteps: [sentence] })
   })
@@ -110,6 +129,23 @@ describe('cues', () => {
       strengths: ['Lovely poster.'],
       growthAreas: ['It is in pencil.'],
     })
+  })
+})
+
+describe('a note with advice and a missing section', () => {
+  it('routes a neutral statement to growth areas when no fault is named', () => {
+    const routed = routeTranscript('Neat layout. You added the powers. Reread the rule.')
+    expect(routed.growthAreas).toEqual(['You added the powers.'])
+  })
+
+  it('keeps a credited skill in strengths', () => {
+    const routed = routeTranscript('Neat layout. You labelled the axes. Add a title.')
+    expect(routed.strengths).toEqual(['Neat layout.', 'You labelled the axes.'])
+  })
+
+  it('routes a neutral opening to strengths when nothing is praised', () => {
+    const routed = routeTranscript('The poem rhymes. It is rushed. Add a verse.')
+    expect(routed.strengths).toEqual(['The poem rhymes.'])
   })
 })
 

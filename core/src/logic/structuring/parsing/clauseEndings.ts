@@ -13,7 +13,11 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../../../data/structuring/functionWords'
-import { CAUSATIVE_VERBS } from '../../../data/structuring/verbs'
+import {
+  ACTION_VERBS,
+  CAUSATIVE_VERBS,
+  NOUN_LIKE_ACTION_VERBS,
+} from '../../../data/structuring/verbs'
 import type { TaggedTokens } from '../text/tagCues'
 import { isFormIn, isWordIn, isWordInAny, type Token } from '../text/tokenize'
 import {
@@ -25,6 +29,8 @@ import {
   isPredicative,
   skipAdverbs,
 } from './wordClasses'
+
+const NOUN_SUFFIX = /(?:cy|nce|ity|ness|ment|ion|ship|asm)$/
 
 /** False for a word that needs a complement, such as "the", "with", "is" or "think". */
 export function canEndClause(tokens: TaggedTokens, index: number): boolean {
@@ -72,19 +78,40 @@ export function takesClause(token: Token | undefined): boolean {
 
 export function takesObject(tokens: TaggedTokens, index: number): boolean {
   const isInfinitive = tokens[index - 1]?.word === 'to' && !tokens[index - 1]?.isCueContinuation
-  return isInfinitive || tokens[index]?.word === 'in' || isWordIn(tokens[index], DETERMINERS)
+  const isBaseVerb =
+    isWordIn(tokens[index], ACTION_VERBS) && !isWordIn(tokens[index], NOUN_LIKE_ACTION_VERBS)
+  return (
+    isInfinitive ||
+    isBaseVerb ||
+    tokens[index]?.word === 'in' ||
+    isWordIn(tokens[index], DETERMINERS)
+  )
 }
 
 /** The word after an adjective is its noun: "a good start". */
 export function followsAttributiveCue(tokens: TaggedTokens, index: number): boolean {
   const cue = tokens[index - 1]?.cue
   const isPraise = cue === 'praise' || cue === 'mildPraise'
-  return isPraise && !tokens[index - 1]?.isCueContinuation && !isClearEnding(tokens, index - 1)
+  const isNoun = NOUN_SUFFIX.test(tokens[index - 1]?.word ?? '')
+  return (
+    isPraise &&
+    !isNoun &&
+    !tokens[index - 1]?.isCueContinuation &&
+    !isClearEnding(tokens, index - 1)
+  )
 }
 
-/** True for the verb in "you always check" and in "help him check". */
+/** True for the verb in "you always check", "help him check" and "how your ideas connect". */
 export function followsPossibleSubject(tokens: TaggedTokens, index: number): boolean {
   const subjectIndex = skipAdverbs(tokens, index, -1)
   const word = tokens[subjectIndex]?.word
-  return word === 'you' || isFormIn(tokens[subjectIndex - 1], CAUSATIVE_VERBS)
+  const hasDeterminer = isWordIn(tokens[subjectIndex - 1], DETERMINERS)
+  const governor = tokens[subjectIndex - (hasDeterminer ? 2 : 1)]
+  const isPluralSubject = hasSuffix(tokens[subjectIndex], 's') && isWordIn(governor, SUBORDINATORS)
+  return (
+    word === 'you' ||
+    isPluralSubject ||
+    isFormIn(tokens[subjectIndex - 1], CAUSATIVE_VERBS) ||
+    isWordIn(governor, CAUSATIVE_VERBS)
+  )
 }

@@ -36,6 +36,7 @@ import {
 const MAX_SUBJECT_LENGTH = 6
 const MAX_INTRODUCTION_COUNT = 4
 const ADVICE_WINDOW_LENGTH = 3
+const VERB_SUFFIX = /.{3}(?:[lnt]ise|orise|ify)$/
 
 export const matchIntroduction = createPhraseMatcher(INTRODUCTIONS)
 const matchSuggestionOpener = createPhraseMatcher({ suggestion: SUGGESTION_OPENERS })
@@ -83,8 +84,14 @@ export function findVerbAfterSubject(tokens: TaggedTokens, start: number): numbe
 /** Whether a phrase such as "try", "let's" or "how about" starts at `index`, uninflected. */
 export function startsSuggestion(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
+  if (!matchSuggestionOpener(tokens, index)) return false
   const isInflectedVerb = isVerb(token) && !isWordIn(token, ACTION_VERBS) && token?.word !== "let's"
-  return !isInflectedVerb && matchSuggestionOpener(tokens, index) !== undefined
+  return !isInflectedVerb
+}
+
+/** Whether the purpose of some advice starts at `index`: "to improve", "to reach the top band". */
+export function startsPurpose(tokens: TaggedTokens, index: number): boolean {
+  return tokens[index]?.word === 'to' && isWordIn(tokens[index + 1], PURPOSE_VERBS)
 }
 
 /** Whether an imperative or a suggestion starts at `index`, given that a clause starts there. */
@@ -93,7 +100,7 @@ export function startsInstruction(tokens: TaggedTokens, index: number): boolean 
   const next = tokens[index + 1]
   if (!token || token.cue === 'praise') return false
   if (startsSuggestion(tokens, index)) return true
-  if (token.word === 'to') return isWordIn(next, PURPOSE_VERBS)
+  if (token.word === 'to') return startsPurpose(tokens, index)
   if (next?.word === 'of' || isAuxiliary(next)) return false
   if (token.word === 'have') return isWordInAny(next, DETERMINERS, OBJECT_PRONOUNS)
 
@@ -106,10 +113,11 @@ export function startsInstruction(tokens: TaggedTokens, index: number): boolean 
   return !isContentWord(next) || !isJudged
 }
 
-/** An uninflected, unknown word before an object is taken for a verb: "sand the edges". */
+/** An uninflected, unknown word is a verb by its suffix or before an object: "varnish the lid". */
 function isUnlistedImperative(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   if (!token || token.cue || !isContentWord(token) || token.forms.length > 1) return false
+  if (VERB_SUFFIX.test(token.word)) return true
   return isWordIn(tokens[index + 1], OBJECT_OPENERS) && !startsStatement(tokens, index + 1)
 }
 
@@ -118,6 +126,7 @@ export function startsFragment(tokens: TaggedTokens, start: number): boolean {
   const index = isWordIn(tokens[start], DEGREE_ADVERBS) ? start + 1 : start
   const next = tokens[index + 1]
   if (tokens[index]?.word === 'well') return next?.word === 'done'
+  if (tokens[index]?.word === 'little') return index > start
   return (
     isWordIn(tokens[index], FRAGMENT_OPENERS) &&
     (isContentWord(next) || ['much', 'many', 'so', 'enough', 'very'].includes(next?.word ?? ''))

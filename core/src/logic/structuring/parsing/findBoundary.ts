@@ -4,6 +4,7 @@ import {
   DEPENDENT_OPENERS,
   PREPOSITIONS,
 } from '../../../data/structuring/functionWords'
+import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../../data/structuring/verbs'
 import { canEndClause } from './clauseEndings'
 import {
   matchIntroduction,
@@ -17,13 +18,14 @@ import {
 import { startsEvidentClause, startsRunOnClause } from './startsRunOnClause'
 import { isJudgement, type TaggedTokens } from '../text/tagCues'
 import { isWordIn, isWordInAny } from '../text/tokenize'
-import { isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
+import { isContentWord, isFiniteVerb, isVerb, skipAdverbs } from './wordClasses'
 
 /** The number of tokens after a comma in which a judgement makes them a clause. */
 const FRAGMENT_WINDOW_LENGTH = 5
 
 /** How a clause is attached to the one before it. */
-export type Link = 'independent' | 'contrast' | 'coordination' | 'continuation' | 'reference'
+export type Link =
+  'independent' | 'contrast' | 'coordination' | 'continuation' | 'reference' | 'mainClause'
 
 /** What is known of the clause that a boundary would end. */
 export interface OpenClause {
@@ -84,12 +86,24 @@ function startsCoordinatedClause(tokens: TaggedTokens, start: number, clause: Op
   const hasIntroduction = index > start + (tokens[start]?.word === 'and' ? 1 : 0)
   if (startsInstruction(tokens, index)) {
     const isMarked = hasIntroduction || (followsPause && startsSuggestion(tokens, index))
-    return isMarked || !clause.hasBaseVerb
+    // In "needs time and support to finish", "support" is a noun.
+    const isNoun =
+      isWordIn(tokens[index], AMBIGUOUS_VERBS) && !followsPause && tokens[index + 1]?.word === 'to'
+    return isMarked || (!clause.hasBaseVerb && !isNoun)
+  }
+  // In "you mixed up acids and bases make a table", "bases" is not a subject.
+  if (
+    !clause.isPunctuated &&
+    isContentWord(tokens[index]) &&
+    isWordIn(tokens[index + 1], ACTION_VERBS)
+  ) {
+    return false
   }
   if (startsStatement(tokens, index) || startsAdvice(tokens, start)) return true
   if (clause.isAdvice) return false
+  if (followsPause && continuesList(tokens, start, clause)) return false
   if (isFiniteVerb(tokens, skipAdverbs(tokens, index - 1, 1))) return true
-  return followsPause && !continuesList(tokens, start, clause) && hasJudgementAhead(tokens, index)
+  return followsPause && hasJudgementAhead(tokens, index)
 }
 
 /** True after the comma in "a quiet, diligent student" and "to write clear, accurate notes". */

@@ -52,8 +52,9 @@ function isHesitation(tokens: readonly Token[], index: number): boolean {
 function isOpeningFiller(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index]
   const next = tokens[index + 1]
-  if (isWordIn(token, OPENING_FILLERS))
+  if (isWordIn(token, OPENING_FILLERS)) {
     return token?.hasPause === true || !['at', 'with'].includes(next?.word ?? '')
+  }
   if (!isWordIn(token, AMBIGUOUS_OPENING_FILLERS)) return false
   if (!next || token?.hasPause) return true
   if (token?.word === 'so') return isJoiningSo(next)
@@ -88,7 +89,7 @@ function mendPunctuation(kept: Token[], filler: Token): void {
     filler.hasPause &&
     !isContentWord(previous) &&
     !isWordInAny(previous, FINAL_ADVERBS, OBJECT_PRONOUNS)
-  )
+  ) {
     kept.push(createToken(`${bareText} `))
-  else kept.push(previous)
+  } else kept.push(previous)
 }

@@ -2,15 +2,27 @@ import {
   CONTINUATION_OPENERS,
   CONTRAST_OPENERS,
   REFERRING_PRONOUNS,
+  SUGGESTION_OPENERS,
 } from '../../../data/structuring/clauseOpeners'
-import { CONCESSION_WORDS, DEPENDENT_OPENERS } from '../../../data/structuring/functionWords'
+import {
+  CONCESSION_WORDS,
+  CONDITION_OPENERS,
+  DEPENDENT_OPENERS,
+  PREPOSITIONS,
+} from '../../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS } from '../../../data/structuring/verbs'
-import { skipIntroductions, startsAdvice, startsInstruction, startsStatement } from './clauseStarts'
+import {
+  skipIntroductions,
+  startsAdvice,
+  startsFragment,
+  startsInstruction,
+  startsStatement,
+} from './clauseStarts'
 import { createPhraseMatcher } from '../text/createPhraseMatcher'
 import { findBoundary, type Link, type OpenClause } from './findBoundary'
 import { isJudgement, type TaggedTokens } from '../text/tagCues'
 import { isWordIn, isWordInAny } from '../text/tokenize'
-import { isAuxiliary, isFiniteVerb, skipAdverbs } from './wordClasses'
+import { isAuxiliary, isContentWord, isFiniteVerb, skipAdverbs } from './wordClasses'
 
 /** The longest opening clause, such as "When you slow down,", that is searched for its comma. */
 const MAX_DEPENDENT_CLAUSE_LENGTH = 20
@@ -26,6 +38,7 @@ export interface Clause {
 }
 
 const matchSentenceLink = createPhraseMatcher({
+  independent: SUGGESTION_OPENERS,
   contrast: CONTRAST_OPENERS,
   continuation: CONTINUATION_OPENERS,
   reference: REFERRING_PRONOUNS,
@@ -81,12 +94,16 @@ function findNextClause(
     isAdvice: startsAdvice(tokens, mainStart),
     isPunctuated,
   }
-  const hasSubject = !isInstruction && startsStatement(tokens, head)
+  const isFragment = !isPunctuated && startsFragment(tokens, head)
+  const hasSubject = !isInstruction && !isFragment && startsStatement(tokens, head)
 
   for (let index = head; index < tokens.length; index++) {
     const token = tokens[index]
     const link = index > head && findBoundary(tokens, index, clause)
-    if (link) return { start: index, link }
+    if (link) {
+      const isMainClause = link !== 'contrast' && isOpeningPhrase(tokens.slice(head, index))
+      return { start: index, link: isMainClause ? 'mainClause' : link }
+    }
 
     clause.isComplete ||=
       isFiniteVerb(tokens, index) ||
@@ -95,6 +112,18 @@ function findNextClause(
     clause.isAdvice ||= token?.cue === 'advice'
   }
   return { start: tokens.length, link: 'independent' }
+}
+
+/** True for "for your next draft" and "if he slows down", which wait for a main clause. */
+function isOpeningPhrase(tokens: TaggedTokens): boolean {
+  const [opener, next] = tokens
+  if (!isWordInAny(opener, PREPOSITIONS, CONDITION_OPENERS) || tokens.some(isJudgement)) {
+    return false
+  }
+
+  const verbCount = tokens.filter((_, index) => isFiniteVerb(tokens, index)).length
+  const hasOwnVerb = isWordIn(opener, CONDITION_OPENERS) && !isContentWord(next)
+  return verbCount <= (hasOwnVerb ? 1 : 0)
 }
 
 /** The index after the first pause near `start`, if more text follows it. */

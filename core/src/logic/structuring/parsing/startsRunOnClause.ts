@@ -3,7 +3,9 @@ import {
   AMBIGUOUS_PRONOUNS,
   DEFINITE_DETERMINERS,
   DETERMINERS,
+  LINKING_VERBS,
   MODAL_VERBS,
+  NOUNS_IN_ING,
   OBJECT_PRONOUNS,
   PREPOSITIONS,
   STANDALONE_DETERMINERS,
@@ -28,7 +30,7 @@ import {
   startsStatement,
   startsSuggestion,
 } from './clauseStarts'
-import type { TaggedTokens } from '../text/tagCues'
+import { isJudgement, type TaggedTokens } from '../text/tagCues'
 import { isFormIn, isWordIn, isWordInAny } from '../text/tokenize'
 import {
   hasSuffix,
@@ -49,6 +51,12 @@ export function startsRunOnClause(tokens: TaggedTokens, index: number): boolean 
   if (index === tokens.length - 1) return false
   if (isWordIn(tokens[index], SUBJECT_PRONOUNS) || isPronounWithVerb(tokens[index])) {
     return !takesClause(tokens[index - 1])
+  }
+  if (
+    tokens[index + 1]?.cue === 'nextStepsMention' &&
+    isWordIn(tokens[index], DEFINITE_DETERMINERS)
+  ) {
+    return startsStatement(tokens, index)
   }
   if (!canEndClause(tokens, index - 1)) return false
 
@@ -107,13 +115,16 @@ function startsRunOnStatement(tokens: TaggedTokens, index: number): boolean {
   if (token?.word === 'you' || token?.word === 'there') return true
   if (takesObject(tokens, index - 1) || token?.word === 'that') return false
   if (isWordIn(token, AMBIGUOUS_PRONOUNS)) {
-    return token?.cue !== 'neutral' && !startsInstruction(tokens, index + 1)
+    return token?.cue !== 'neutral' && !startsInstruction(tokens, skipAdverbs(tokens, index, 1))
   }
 
   const verbIndex = findVerbAfterSubject(tokens, index) ?? index
   if (isContentWord(token)) return startsBareSubject(tokens, index, verbIndex)
-  // In "you forgot the units check them", the noun phrase is an object before an imperative.
-  const isObject = isWordIn(tokens[verbIndex], ACTION_VERBS) && isFiniteVerb(tokens, index - 1)
+  // The noun phrase is an object in "you forgot the units check them" and "left the lid unglued".
+  const isAmbiguousVerb =
+    isWordIn(tokens[verbIndex], ACTION_VERBS) ||
+    (hasSuffix(tokens[verbIndex], 'ed') && !isFormIn(tokens[verbIndex], LINKING_VERBS))
+  const isObject = isAmbiguousVerb && isFiniteVerb(tokens, index - 1)
   const isBareNumber = verbIndex === index + 1 && isWordIn(token, STANDALONE_DETERMINERS)
   return !isObject && !isBareNumber
 }
@@ -125,18 +136,36 @@ function startsBareSubject(tokens: TaggedTokens, index: number, verbIndex: numbe
   if (isClearEnding(tokens, index - 1)) return true
 
   const canBeModifier =
-    endsNounPhrase(tokens, index - 1) || ADJECTIVE_SUFFIX.test(tokens[index]?.word ?? '')
+    endsNounPhrase(tokens, index - 1) ||
+    startsPluralCompound(tokens, index) ||
+    ADJECTIVE_SUFFIX.test(tokens[index]?.word ?? '')
   return (
     verbIndex <= skipAdverbs(tokens, index, 1) + (canBeModifier ? 1 : 0) &&
-    (isAuxiliary(verb) || verb?.cue === 'need' || verb?.cue === 'criticism') &&
+    (isAuxiliary(verb) || isJudgement(verb) || isFormIn(verb, LINKING_VERBS)) &&
     isContentWord(tokens[index - 1]) &&
     !followsAttributiveCue(tokens, index)
   )
 }
 
-/** Whether an "-ing" subject leads to a prediction: "using a checklist would help". */
+/** True for "speech marks" in "on the page speech marks are", where "the page" is complete. */
+function startsPluralCompound(tokens: TaggedTokens, index: number): boolean {
+  return (
+    hasSuffix(tokens[index + 1], 's') &&
+    !hasSuffix(tokens[index], 's') &&
+    isWordInAny(tokens[index - 2], DETERMINERS, PREPOSITIONS)
+  )
+}
+
+/** Whether an "-ing" subject starts at `index`: "using notes would help", "sharing the ball is". */
 function startsGerundSubject(tokens: TaggedTokens, index: number): boolean {
   if (!hasSuffix(tokens[index], 'ing') || !isVerb(tokens[index])) return false
+  const hasObject =
+    isWordIn(tokens[index + 1], DEFINITE_DETERMINERS) &&
+    !isWordIn(tokens[index], NOUNS_IN_ING) &&
+    !followsAttributiveCue(tokens, index) &&
+    !isFiniteVerb(tokens, index - 1)
+  if (hasObject && startsStatement(tokens, index + 1)) return true
+
   const verb = tokens
     .slice(index + 1, index + MAX_GERUND_SUBJECT_LENGTH)
     .find((token) => isAuxiliary(token) || isWordInAny(token, SUBJECT_PRONOUNS, AMBIGUOUS_PRONOUNS))

@@ -7,21 +7,20 @@ import {
   WORDS_AFTER_CONTRACTED_VERB,
 } from '../../../data/structuring/functionWords'
 import { ACTION_VERBS, AMBIGUOUS_VERBS, DESCRIPTIVE_VERBS } from '../../../data/structuring/verbs'
+import type { TaggedTokens } from '../text/tagCues'
 import { isFormIn, isWordIn, isWordInAny, type Token } from '../text/tokenize'
 
 /** Bounds each scan over adverbs, so that a long run of them takes linear time. */
 const MAX_ADVERB_COUNT = 3
+
+const VERBS = new Set([...ACTION_VERBS, ...AMBIGUOUS_VERBS, ...DESCRIPTIVE_VERBS])
 
 export function isContentWord(token: Token | undefined): boolean {
   return token?.wordClass === 'content'
 }
 
 export function isVerb(token: Token | undefined): boolean {
-  return (
-    isFormIn(token, ACTION_VERBS) ||
-    isFormIn(token, AMBIGUOUS_VERBS) ||
-    isFormIn(token, DESCRIPTIVE_VERBS)
-  )
+  return isFormIn(token, VERBS)
 }
 
 export function isAdverb(token: Token | undefined): boolean {
@@ -49,7 +48,7 @@ export function skipAdverbs(tokens: readonly Token[], index: number, step: 1 | -
 }
 
 /** Whether the token at `index` is a verb with a tense, judged by its form and the word before. */
-export function isFiniteVerb(tokens: readonly Token[], index: number): boolean {
+export function isFiniteVerb(tokens: TaggedTokens, index: number): boolean {
   const token = tokens[index]
   const previous = tokens[skipAdverbs(tokens, index, -1)]
   if (previous?.word === 'to') return false
@@ -58,10 +57,13 @@ export function isFiniteVerb(tokens: readonly Token[], index: number): boolean {
   if (hasSuffix(token, 'ing')) return false
   if (isWordIn(previous, SUBJECT_PRONOUNS)) return isContentWord(token) || isVerb(token)
   if (isWordIn(previous, AMBIGUOUS_PRONOUNS) && !isWordIn(previous, DETERMINERS)) {
-    return isVerb(token) || hasSuffix(token, 'ed')
+    return (
+      isVerb(token) || hasSuffix(token, 'ed') || (isContentWord(token) && hasSuffix(token, 's'))
+    )
   }
   if (isWordInAny(previous, DETERMINERS, PREPOSITIONS) && previous?.word !== 'this') return false
-  if (isFormIn(previous, LINKING_VERBS)) return false
+  // "Stops" is a noun in the listed phrase "full stops".
+  if (token?.cue === 'neutral' || isFormIn(previous, LINKING_VERBS)) return false
   if (isWordIn(token, PREPOSITIONS) || isAdverb(token)) return false
   if (isWordInAny(token, ACTION_VERBS, DESCRIPTIVE_VERBS)) return hasSuffix(previous, 's')
   const isModifier = hasSuffix(previous, 'ing') && isContentWord(tokens[index + 1])

@@ -8,7 +8,8 @@ const SWITCH_COSTS: Record<Link, number> = {
   independent: 0.3,
   coordination: 0.9,
   continuation: 1.6,
-  reference: 1.6,
+  reference: 1.2,
+  mainClause: 6,
 }
 
 /** The cost of staying in a section across a contrast. What follows "good, but" is rarely praise. */
@@ -64,6 +65,7 @@ function getTransitionCost(from: FeedbackSectionKey, to: FeedbackSectionKey, lin
   return SWITCH_COSTS[link] + (skipsGrowthArea ? SKIPPED_GROWTH_AREA_COST : 0)
 }
 
+/** A tie goes to the later section, which keeps an unclear clause out of strengths. */
 function selectBestPath(paths: readonly Path[]): Path {
-  return paths.reduce((best, path) => (path.total > best.total ? path : best))
+  return paths.reduce((best, path) => (path.total >= best.total ? path : best))
 }

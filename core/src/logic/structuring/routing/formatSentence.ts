@@ -32,8 +32,9 @@ function startsWithJoiningWord(tokens: readonly Token[], isSentenceStart: boolea
 
 /** Only before a verb, because "i" can also be a letter or a variable. */
 function capitalizePronounI(token: Token, index: number, tokens: readonly Token[]): Token {
+  if (token.word !== 'i' && !token.word.startsWith("i'")) return token
+
   const next = tokens[skipAdverbs(tokens, index, 1)]
-  const isPronoun =
-    token.word.startsWith("i'") || (token.word === 'i' && (isVerb(next) || isAuxiliary(next)))
+  const isPronoun = token.word !== 'i' || isVerb(next) || isAuxiliary(next)
   return isPronoun ? { ...token, text: token.text.replace('i', 'I') } : token
 }

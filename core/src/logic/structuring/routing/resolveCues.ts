@@ -8,14 +8,8 @@ import {
 import { LIGHT_VERBS } from '../../../data/structuring/verbs'
 import type { Cue, TaggedToken, TaggedTokens } from '../text/tagCues'
 import { isFormIn, isWordIn, isWordInAny } from '../text/tokenize'
-import {
-  isAdverb,
-  isAuxiliary,
-  isContentWord,
-  isFiniteVerb,
-  isPredicative,
-  isVerb,
-} from '../parsing/wordClasses'
+import { isAdverb, isAuxiliary, isContentWord, isFiniteVerb, isVerb } from '../parsing/wordClasses'
+import { resolveByPosition } from './resolveByPosition'
 
 type CueOverrides = Partial<Record<Cue, Cue>>
 
@@ -26,6 +20,7 @@ const OVERRIDES_BY_CUE: Partial<Record<Cue, CueOverrides>> = {
   negator: {},
 }
 const REVERSING_CUES: readonly Cue[] = ['negator', 'exclusion', 'resolver']
+const TOPIC_CUES: readonly Cue[] = ['criticism', 'growthAreasMention']
 const OVERRIDES_AFTER_REVERSAL: CueOverrides = {
   criticism: 'neutral',
   mildCriticism: 'neutral',
@@ -42,7 +37,7 @@ export function resolveCues(tokens: TaggedTokens): (Cue | undefined)[] {
   return tokens.map(({ isCueContinuation }, index) => {
     const cue = isCueContinuation ? undefined : resolveByPosition(tokens, index)
     if (!cue) return undefined
-    if (hasPraise && cue === 'criticism' && isTopic(tokens, index)) return undefined
+    if (hasPraise && TOPIC_CUES.includes(cue) && isTopic(tokens, index)) return undefined
     hasPraise ||= cue === 'praise'
     if (REVERSING_CUES.includes(cue) && precedesFault(tokens, index)) {
       overrides = OVERRIDES_AFTER_REVERSAL
@@ -53,16 +48,6 @@ export function resolveCues(tokens: TaggedTokens): (Cue | undefined)[] {
   })
 }
 
-function resolveByPosition(tokens: TaggedTokens, index: number): Cue | undefined {
-  const token = tokens[index]
-  const next = tokens[index + 1]
-  // "Too" is criticism only before the word that it modifies: "too fast", but "neat too".
-  if (token?.word === 'too' && (token.hasPause || !isGradable(next))) return undefined
-  if (!isPredicative(tokens, index) || isAdverb(token)) return token?.cue
-  if (token?.cue === 'mildPraise') return 'praise'
-  return token?.cue === 'mildCriticism' ? 'criticism' : token?.cue
-}
-
 /** Whether the word at `index` names what the work is about: "great essay on crop failure". */
 function isTopic(tokens: TaggedTokens, index: number): boolean {
   const preceding = tokens.slice(Math.max(0, index - MAX_TOPIC_DISTANCE), index)
@@ -71,10 +56,6 @@ function isTopic(tokens: TaggedTokens, index: number): boolean {
     !preceding.some((token) => token.hasPause || isAuxiliary(token)) &&
     !isFiniteVerb(tokens, index)
   )
-}
-
-function isGradable(token: TaggedToken | undefined): boolean {
-  return isContentWord(token) || isAdverb(token) || token?.word === 'many' || token?.word === 'few'
 }
 
 /** True for "not make a single mistake". False for "not check for mistakes". */

@@ -6,13 +6,12 @@ import {
 } from '../../../domain/sections'
 import { assignSections, type ScoredClause } from './assignSections'
 import type { Block } from '../parsing/parseLine'
-import { isStatement, scoreClause, type Scores } from './scoreClause'
+import { inferMissingSection } from './inferMissingSection'
+import { hasCue, isStatement, MIN_CUE_SCORE, scoreClause, type Scores } from './scoreClause'
 import type { Clause } from '../parsing/splitClauses'
 
 /** Above every mild cue and below every strong one. */
 const HEADING_BONUS = 2.4
-/** Below every mild cue and above every faint one. */
-const MIN_CUE_SCORE = 1
 
 interface BlockContext {
   /** The sections that have a heading of their own on this line. */
@@ -44,7 +43,9 @@ function selectSections(
 ): SectionKey[] {
   if (heading === 'closing') return clauses.map(() => heading)
   if (!heading) {
-    const scored = clauses.map(({ link, tokens }) => ({ link, scores: scoreClause(tokens) }))
+    const scored = inferMissingSection(
+      clauses.map(({ link, tokens }) => ({ link, scores: scoreClause(tokens) })),
+    )
     return assignSections(scored, previousSection ?? selectOpeningSection(scored))
   }
 
@@ -91,5 +92,5 @@ function startsSentence({ isSentenceStart, link, tokens }: Clause): boolean {
   if (isSentenceStart) return true
   if (link !== 'independent' && link !== 'reference') return false
   // A run-on clause without a cue may be a relative clause: "the words you chose".
-  return Math.max(...Object.values(scoreClause(tokens))) >= MIN_CUE_SCORE
+  return hasCue(scoreClause(tokens))
 }

@@ -4,13 +4,20 @@ import {
   PREPOSITIONS,
 } from '../../../data/structuring/functionWords'
 import { FEEDBACK_SECTION_KEYS, type FeedbackSectionKey } from '../../../domain/sections'
-import { skipIntroductions, startsInstruction, startsStatement } from '../parsing/clauseStarts'
+import {
+  skipIntroductions,
+  startsInstruction,
+  startsPurpose,
+  startsStatement,
+} from '../parsing/clauseStarts'
 import { resolveCues } from './resolveCues'
 import { type Cue, isJudgement, type TaggedTokens } from '../text/tagCues'
 import { isWordIn, isWordInAny } from '../text/tokenize'
 import { isFiniteVerb } from '../parsing/wordClasses'
 
 export type Scores = Record<FeedbackSectionKey, number>
+
+export const SKILL_SCORE = 0.5
 
 /**
  * A section scores its strongest cue, not the sum of its cues, and criticism outranks praise. No
@@ -29,7 +36,8 @@ const SCORES_BY_CUE: Partial<Record<Cue, Partial<Scores>>> = {
   mildCriticism: { growthAreas: 2 },
   exclusion: { growthAreas: 2 },
   mildPraise: { strengths: 1.5 },
-  resolver: { strengths: 0.5 },
+  resolver: { strengths: SKILL_SCORE },
+  skill: { strengths: SKILL_SCORE },
   mildAdvice: { nextSteps: 1.4 },
   faintPraise: { strengths: 0.25 },
 }
@@ -37,6 +45,8 @@ const SCORES_BY_CUE: Partial<Record<Cue, Partial<Scores>>> = {
 /** A statement with no cue is more often an unlisted fault than unlisted praise or advice. */
 const STATEMENT_SCORES: Scores = { strengths: 0, growthAreas: 0.2, nextSteps: -0.5 }
 const FRAGMENT_SCORES: Scores = { strengths: 0, growthAreas: 0, nextSteps: 0 }
+/** Below every mild cue and above every faint one. */
+export const MIN_CUE_SCORE = 1
 const BACKGROUND_FACTOR = 0.3
 /** The tokens that a background marker covers. Unpunctuated speech does not mark its end. */
 const BACKGROUND_LENGTH = 8
@@ -44,18 +54,26 @@ const BACKGROUND_LENGTH = 8
 export function scoreClause(tokens: TaggedTokens): Scores {
   const scores = { ...(isStatement(tokens) ? STATEMENT_SCORES : FRAGMENT_SCORES) }
   let backgroundEnd = 0
-  for (const [index, cue] of resolveCues(tokens).entries()) {
+  resolveCues(tokens).forEach((cue, index) => {
     const factor = index < backgroundEnd ? BACKGROUND_FACTOR : 1
     const cueScores = cue && SCORES_BY_CUE[cue]
-    for (const section of FEEDBACK_SECTION_KEYS) {
-      const score = cueScores?.[section]
-      if (score) scores[section] = Math.max(scores[section], score * factor)
-    }
+    if (cueScores) raiseScores(scores, cueScores, factor)
     if (cue === 'background' && index > 0) backgroundEnd = index + BACKGROUND_LENGTH
     if (tokens[index]?.hasPause) backgroundEnd = 0
-  }
+  })
   if (scores.growthAreas > scores.strengths) scores.strengths = 0
   return hasInstruction(tokens) ? { ...scores, ...SCORES_BY_CUE.advice } : scores
+}
+
+function raiseScores(scores: Scores, cueScores: Partial<Scores>, factor: number): void {
+  for (const section of FEEDBACK_SECTION_KEYS) {
+    const score = cueScores[section]
+    if (score) scores[section] = Math.max(scores[section], score * factor)
+  }
+}
+
+export function hasCue({ strengths, growthAreas, nextSteps }: Scores): boolean {
+  return Math.max(strengths, growthAreas, nextSteps) >= MIN_CUE_SCORE
 }
 
 export function isStatement(tokens: TaggedTokens): boolean {
@@ -68,7 +86,7 @@ export function isStatement(tokens: TaggedTokens): boolean {
 /** Finds an imperative at the start, or after an opening phrase: "Before you start, plan it". */
 function hasInstruction(tokens: TaggedTokens): boolean {
   const head = skipIntroductions(tokens, 0)
-  if (startsInstruction(tokens, head)) return true
+  if (startsInstruction(tokens, head) || startsPurpose(tokens, 0)) return true
 
   const openingEnd = tokens.findIndex(({ hasPause }, index) => index >= head && hasPause) + 1
   const isOpeningComplete =

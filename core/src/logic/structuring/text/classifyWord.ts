@@ -18,8 +18,8 @@ import { ACTION_VERBS } from '../../../data/structuring/verbs'
 /** `content` covers nouns, adjectives and main verbs, which only their context tells apart. */
 export type WordClass = 'pronounWithVerb' | 'auxiliary' | 'adverb' | 'function' | 'content'
 
-/** The minimum length excludes names such as "Emily". */
-const DERIVED_ADVERB = /.{4}ly$/
+/** Excludes names such as "Emily". */
+const MIN_DERIVED_ADVERB_LENGTH = 6
 const PRONOUN_WITH_VERB = /^(?:i|you|he|she|it|we|they|that|there)'/
 
 const FUNCTION_WORDS = new Set([
@@ -43,5 +43,10 @@ export function classifyWord(word: string): WordClass {
 }
 
 function isDerivedAdverb(word: string): boolean {
-  return DERIVED_ADVERB.test(word) && !NON_ADVERBS_IN_LY.has(word) && !ACTION_VERBS.has(word)
+  return (
+    word.endsWith('ly') &&
+    word.length >= MIN_DERIVED_ADVERB_LENGTH &&
+    !NON_ADVERBS_IN_LY.has(word) &&
+    !ACTION_VERBS.has(word)
+  )
 }

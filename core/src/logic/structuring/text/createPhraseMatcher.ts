@@ -14,8 +14,8 @@ type PhraseMatcher<Label> = (
 interface Pattern<Label> {
   label: Label
   phrase: string
-  /** The accepted words at each position. Parsed on first use, which most phrases never reach. */
-  positions: ReadonlySet<string>[] | undefined
+  /** The accepted words at each position after the first. Parsed on first use. */
+  tail: ReadonlySet<string>[] | undefined
 }
 
 /**
@@ -32,9 +32,9 @@ export function createPhraseMatcher<Label extends string>(
     let longest: PhraseMatch<Label> | undefined
     tokens[index]?.forms.forEach((form) => {
       patternIndex.get(form)?.forEach((pattern) => {
-        const positions = (pattern.positions ??= parsePositions(pattern.phrase))
-        if (positions.length > (longest?.tokenCount ?? 0) && matchesAt(tokens, index, positions)) {
-          longest = { label: pattern.label, tokenCount: positions.length }
+        const tail = (pattern.tail ??= parseTail(pattern.phrase))
+        if (tail.length >= (longest?.tokenCount ?? 0) && matchesTail(tokens, index, tail)) {
+          longest = { label: pattern.label, tokenCount: tail.length + 1 }
         }
       })
     })
@@ -55,7 +55,7 @@ function indexByFirstWord<Label extends string>(
 
   for (const label in phrasesByLabel) {
     for (const phrase of phrasesByLabel[label]) {
-      const pattern = { label, phrase, positions: undefined }
+      const pattern = { label, phrase, tail: undefined }
       const spaceIndex = phrase.indexOf(' ')
       const firstPosition = spaceIndex === -1 ? phrase : phrase.slice(0, spaceIndex)
       if (!firstPosition.includes('|')) addPattern(firstPosition, pattern)
@@ -65,18 +65,21 @@ function indexByFirstWord<Label extends string>(
   return patternIndex
 }
 
-function parsePositions(phrase: string): ReadonlySet<string>[] {
-  return phrase.split(' ').map((words) => new Set(words.split('|')))
+function parseTail(phrase: string): ReadonlySet<string>[] {
+  return phrase
+    .split(' ')
+    .slice(1)
+    .map((words) => new Set(words.split('|')))
 }
 
-/** A phrase does not match across a pause. */
-function matchesAt(
+/** Whether `tail` follows the token at `index`. A phrase does not match across a pause. */
+function matchesTail(
   tokens: readonly Token[],
   index: number,
-  positions: readonly ReadonlySet<string>[],
+  tail: readonly ReadonlySet<string>[],
 ): boolean {
-  return positions.every((words, offset) => {
-    const token = tokens[index + offset]
-    return isFormIn(token, words) && (offset === positions.length - 1 || !token?.hasPause)
-  })
+  return tail.every(
+    (words, offset) =>
+      !tokens[index + offset]?.hasPause && isFormIn(tokens[index + offset + 1], words),
+  )
 }

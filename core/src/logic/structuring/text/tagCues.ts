@@ -8,7 +8,12 @@ import {
   NEUTRAL_PHRASES,
   RESOLVERS,
 } from '../../../data/structuring/modifierCues'
-import { FAINT_PRAISE, MILD_PRAISE, PRAISE } from '../../../data/structuring/praiseCues'
+import {
+  FAINT_PRAISE,
+  MILD_PRAISE,
+  PRAISE,
+  SKILL_VERBS,
+} from '../../../data/structuring/praiseCues'
 import { createPhraseMatcher } from './createPhraseMatcher'
 import { createToken, type Token } from './tokenize'
 
@@ -29,6 +34,7 @@ const PHRASES_BY_CUE = {
   mildCriticism: MILD_CRITICISM,
   mildAdvice: MILD_ADVICE,
   mildPraise: MILD_PRAISE,
+  skill: SKILL_VERBS,
   faintPraise: FAINT_PRAISE,
 }
 
@@ -42,6 +48,8 @@ export interface TaggedToken extends Token {
 }
 
 export type TaggedTokens = readonly TaggedToken[]
+
+const NEGATIVE_PARTICIPLE = /^(?:un(?!i[ft])|over|mis).{3,}(?:ed|ing)$/
 
 const matchCue = createPhraseMatcher(PHRASES_BY_CUE)
 
@@ -63,13 +71,7 @@ export function tagCues(tokens: readonly Token[]): TaggedToken[] {
 /** Covers unlisted words such as "well-argued", "underdeveloped" and "unconvincing". */
 function inferCueFromPrefix(word: string): Cue | undefined {
   if (word.startsWith('well-')) return 'praise'
-  if (
-    /^(?:under(?!lin|ly|pin|tak)|over(?!arch|joy|lap)|mis|un(?!der|expect|prompt|aid|pack|cover|it)).{3,}(?:ed|ing)$/.test(
-      word,
-    )
-  ) {
-    return 'criticism'
-  }
+  if (NEGATIVE_PARTICIPLE.test(word)) return 'criticism'
   if (!word.startsWith('un')) return undefined
 
   const rootCue = matchCue([createToken(word.slice('un'.length))], 0)?.label

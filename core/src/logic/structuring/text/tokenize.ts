@@ -53,5 +53,8 @@ export function isWordInAny(
 
 /** Whether `token` is any form of one of `words`. */
 export function isFormIn(token: Token | undefined, words: ReadonlySet<string>): boolean {
-  return token?.forms.some((form) => words.has(form)) ?? false
+  if (!token) return false
+  return token.forms.length === 1
+    ? words.has(token.word)
+    : token.forms.some((form) => words.has(form))
 }

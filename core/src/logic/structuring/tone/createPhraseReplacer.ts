@@ -1,4 +1,4 @@
-import { escapeRegExp, upperFirst } from 'es-toolkit'
+import { escapeRegExp, groupBy, uniq, upperFirst } from 'es-toolkit'
 
 /**
  * Creates a function that replaces whole phrases in one pass and mends a preceding "a" or "an".
@@ -8,11 +8,16 @@ export function createPhraseReplacer(
   replacements: Readonly<Record<string, string>>,
 ): (text: string) => string {
   const phrases = Object.keys(replacements).sort((left, right) => right.length - left.length)
+  const phrasesByFirstWord = new Map(
+    Object.entries(groupBy(phrases, (phrase) => listWords(phrase)[0] ?? '')),
+  )
 
   return (text) => {
-    // One pattern for all `phrases` takes milliseconds to compile, and most sentences contain none.
+    // One pattern for all `phrases` is slow to compile, and most sentences contain none of them.
     const lowerCaseText = text.toLowerCase()
-    const candidates = phrases.filter((phrase) => lowerCaseText.includes(phrase))
+    const candidates = uniq(listWords(lowerCaseText).filter((word) => phrasesByFirstWord.has(word)))
+      .flatMap((word) => phrasesByFirstWord.get(word) ?? [])
+      .filter((phrase) => lowerCaseText.includes(phrase))
     if (candidates.length === 0) return text
 
     return text.replace(
@@ -27,6 +32,10 @@ export function createPhraseReplacer(
       },
     )
   }
+}
+
+function listWords(lowerCaseText: string): string[] {
+  return lowerCaseText.match(/[a-z\d]+/g) ?? []
 }
 
 function createPattern(phrases: readonly string[]): RegExp {

@@ -18,7 +18,7 @@ import { deleteStudents } from '../students'
 import { MAX_VALUE_LENGTH } from './chunks'
 import { encodeRecords } from './envelope'
 
-const NOTES_KEY = `notes/${Math.floor(NOW / DAY_MS)}`
+const NOTES_KEY = `notes/${Math.floor(NOW / (7 * DAY_MS))}`
 const TRUNCATED_VALUE = '{"version":1,"records":[{"id":"trunca'
 const note = buildNote()
 const chunkedNotebook = buildNotebook({

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants'
+import { millisecondsInWeek } from 'date-fns/constants'
 import { groupBy } from 'es-toolkit'
 import type { Note } from '../../domain/note'
 import type { Notebook } from '../../domain/notebook'
@@ -22,7 +22,7 @@ function partitionRecords<Item>(
 }
 
 const partitionNotes = memoizeByReference((notes: readonly Note[]) =>
-  partitionRecords('notes', notes, (note) => Math.floor(note.createdAt / millisecondsInDay)),
+  partitionRecords('notes', notes, (note) => Math.floor(note.createdAt / millisecondsInWeek)),
 )
 
 /** Assigns each record to its storage key. */

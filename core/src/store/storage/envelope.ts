@@ -24,8 +24,9 @@ interface DecodedRecords<Item> {
 export function decodeRecords<Item>(value: string, schema: z.ZodType<Item>): DecodedRecords<Item> {
   const [, json] = attempt((): unknown => JSON.parse(value))
   const version = versionSchema.safeParse(json).data?.version ?? NOTEBOOK_FORMAT_VERSION
-  if (version > NOTEBOOK_FORMAT_VERSION)
+  if (version > NOTEBOOK_FORMAT_VERSION) {
     throw new NewerFormatError(version, NOTEBOOK_FORMAT_VERSION)
+  }
 
   const envelope = envelopeSchema.safeParse(json).data
   if (!envelope) return { records: [], corruptValue: value }

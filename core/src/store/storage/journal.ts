@@ -42,8 +42,9 @@ function createAtomicWriter(
 export function addJournal({ values, orphanChunks, writeValues }: ValueStore): ValueStore {
   const journal = decodeRecords(values.get(JOURNAL_KEY) ?? encodeRecords([]), journalEntrySchema)
   // A corrupt journal is not replayed. It stays among the values, to be set aside like any other.
-  if (journal.corruptValue !== undefined)
+  if (journal.corruptValue !== undefined) {
     return { values, orphanChunks, writeValues: createAtomicWriter(writeValues, new Map()) }
+  }
 
   const unapplied = new Map(journal.records.map(({ key, value }) => [key, value]))
   const currentValues = new Map(values)

@@ -32,3 +32,23 @@ export function updateById<Item extends Identified>(
 export function removeById<Item extends Identified>(records: readonly Item[], id: string): Item[] {
   return records.filter((record) => record.id !== id)
 }
+
+/** Drops the identical records at the start and end of both lists, leaving what may differ. */
+export function trimSharedRecords<Item>(
+  left: readonly Item[],
+  right: readonly Item[],
+): [Item[], Item[]] {
+  const maxCount = Math.min(left.length, right.length)
+  let prefixCount = 0
+  while (prefixCount < maxCount && left[prefixCount] === right[prefixCount]) prefixCount++
+  let suffixCount = 0
+  while (
+    prefixCount + suffixCount < maxCount &&
+    left.at(-1 - suffixCount) === right.at(-1 - suffixCount)
+  )
+    suffixCount++
+  return [
+    left.slice(prefixCount, left.length - suffixCount),
+    right.slice(prefixCount, right.length - suffixCount),
+  ]
+}

@@ -1,5 +1,6 @@
 import { attemptAsync, difference, union } from 'es-toolkit'
-import type { Notebook } from '../domain/notebook'
+import type { Note } from '../domain/note'
+import { trimSharedRecords } from '../logic/records'
 import type { AudioStore } from '../ports/files'
 import type { NotebookChange, NotebookStore } from '../ports/notebookStore'
 
@@ -8,7 +9,7 @@ interface AudioContext {
   audioStore: AudioStore
 }
 
-function listAudioFiles({ notes }: Notebook): string[] {
+function listAudioFiles(notes: readonly Note[]): string[] {
   return notes
     .flatMap((note) => note.content.recordings.concat(note.unsavedContent?.recordings ?? []))
     .map(({ fileName }) => fileName)
@@ -47,7 +48,8 @@ export async function commitWithAudioCleanup(
 ): Promise<void> {
   await context.store.commit((previous) => {
     const next = change(previous)
-    const unreferencedFiles = difference(listAudioFiles(previous), listAudioFiles(next))
+    const [oldNotes, newNotes] = trimSharedRecords(previous.notes, next.notes)
+    const unreferencedFiles = difference(listAudioFiles(oldNotes), listAudioFiles(newNotes))
     return { ...next, discardedAudioFiles: union(previous.discardedAudioFiles, unreferencedFiles) }
   })
   await deleteDiscardedAudio(context)

@@ -60,7 +60,7 @@ it('defers a step saved while recording, and fills in its draft later', async ()
   })
   context.recorder.startRecording('ann-note')
   await vi.advanceTimersByTimeAsync(1000)
-  await Promise.all([saveBatchStep(context, 'ann-note'), vi.runAllTimersAsync()])
+  await saveBatchStep(context, 'ann-note')
   transcriber.calls[0].resolve('Reading is strong.')
   await vi.runAllTimersAsync()
   expect(getSummary(context).reviewNotes).toMatchObject([

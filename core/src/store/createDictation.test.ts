@@ -10,6 +10,7 @@ import { NOW } from '../../../test/fakes/runtime'
 import { createCoreContext, loadNotebook, openCoreContext } from '../../../test/support/coreContext'
 import { removeRecording } from '../logic/notes/content'
 import { commitWithAudioCleanup } from './audioCleanup'
+import { TRANSCRIPTION_TIMEOUT_MS } from './createDictation'
 import { deleteNote, editNoteContent } from './notes'
 import { moveNote } from './reassignNotes'
 import { deleteStudents } from './students'
@@ -53,6 +54,18 @@ async function restartApp() {
   context.dictation.resumeTranscriptions()
   await flushPromises()
 }
+
+it('fails a transcription that never answers and goes on to the next take', async () => {
+  await addTake('a.m4a')
+  await addTake('b.m4a')
+  transcriber.calls.shift()
+  await vi.advanceTimersByTimeAsync(TRANSCRIPTION_TIMEOUT_MS)
+  await deliverTranscript(PRAISE)
+  expect(getNote().content.recordings).toMatchObject([
+    { transcription: 'failed' },
+    { transcription: 'done' },
+  ])
+})
 
 it('persists the recording before its transcript arrives', async () => {
   await addTake()

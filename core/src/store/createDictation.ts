@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit'
+import { attemptAsync, withTimeout } from 'es-toolkit'
 import type { Recording } from '../domain/note'
 import { createTaskQueue } from '../logic/createTaskQueue'
 import { appendTranscript, getWorkingContent, setTranscription } from '../logic/notes/content'
@@ -11,6 +11,9 @@ import { discardAudioFile } from './audioCleanup'
 import type { PersistentNotebookStore } from './createNotebookStore'
 import type { Structurer } from './createStructurer'
 import { type ContentEdit, editNoteContent } from './notes'
+
+/** Stops a recognizer that never answers from blocking every later take. */
+export const TRANSCRIPTION_TIMEOUT_MS = 5 * 60_000
 
 interface DictationContext {
   store: PersistentNotebookStore
@@ -63,8 +66,9 @@ export function createDictation(
   async function recognizeSpeech(
     fileName: string,
   ): Promise<{ outcome: Recording['transcription']; text: string }> {
-    if (!transcriber || !(await transcriber.isAvailable()))
+    if (!transcriber || !(await transcriber.isAvailable())) {
       return { outcome: 'unavailable', text: '' }
+    }
     const uri = await audioStore.resolveUri(fileName)
     if (uri === undefined) return { outcome: 'failed', text: '' }
     const text = await transcriber.transcribe(uri, (progress) =>
@@ -81,7 +85,11 @@ export function createDictation(
     state.setState({ jobs: [...getJobs(), { noteId, fileName, progress: 0 }] })
     editContent(noteId, (content) => setTranscription(content, fileName, 'pending'))
 
-    const [, result] = await attemptAsync(() => enqueueRecognition(() => recognizeSpeech(fileName)))
+    const [, result] = await attemptAsync(() =>
+      enqueueRecognition(() =>
+        withTimeout(() => recognizeSpeech(fileName), TRANSCRIPTION_TIMEOUT_MS),
+      ),
+    )
     if (findRecording(noteId, fileName)) {
       editContent(noteId, (content) => {
         const updated = setTranscription(content, fileName, result?.outcome ?? 'failed')
@@ -94,8 +102,9 @@ export function createDictation(
 
   const addRecording: Dictation['addRecording'] = async (noteId, { uri, durationMs }) => {
     const fileName = await audioStore.saveRecording(uri)
-    if (!findById(store.getNotebook().notes, noteId))
+    if (!findById(store.getNotebook().notes, noteId)) {
       return discardAudioFile({ store, audioStore }, fileName)
+    }
     const recording: Recording = { fileName, durationMs, transcription: 'pending' }
     editContent(noteId, (content) => ({
       ...content,
@@ -112,8 +121,9 @@ export function createDictation(
         if (transcription === 'pending') void transcribeRecording(note.id, fileName)
       }
       const isDictated = recordings.some(({ transcription }) => transcription === 'done')
-      if (isDictated && structuredTranscript !== undefined)
+      if (isDictated && structuredTranscript !== undefined) {
         void structurer.structureChanges(note.id)
+      }
     }
   }
 

@@ -39,39 +39,41 @@ export function createRecorder(
   state: StateContainer<RecorderState>,
 ): Recorder {
   const enqueueTake = createTaskQueue()
-  let currentTake = { isStopRequested: true }
+  let currentTake: AbortController | undefined
   let lastTakeSaved = Promise.resolve()
 
   /** Also ends at the time limit, or when the system interrupts. Returns the duration. */
-  async function recordUntil(isStopRequested: () => boolean): Promise<number> {
+  async function recordUntilAborted(signal: AbortSignal): Promise<number> {
     microphone.record()
     state.setState({ phase: 'recording' })
     let durationMs = 0
     let elapsedMs = 0
     while (durationMs < MAX_RECORDING_MS) {
-      await delay(POLL_INTERVAL_MS)
+      // Android suspends timers in the background, so stopping must not wait for one.
+      await attemptAsync(() => delay(POLL_INTERVAL_MS, { signal }))
       elapsedMs += POLL_INTERVAL_MS
       const [, status] = attempt(() => microphone.getStatus())
       durationMs = Math.max(durationMs, status?.durationMs ?? 0)
-      if (isStopRequested()) break
+      if (signal.aborted) break
       if (status?.isRecording) state.setState({ durationMs, level: status.level })
       else if (durationMs > 0) break
-      else if (elapsedMs >= START_TIMEOUT_MS)
+      else if (elapsedMs >= START_TIMEOUT_MS) {
         throw new Error(`Recording did not start within ${START_TIMEOUT_MS} ms`)
+      }
     }
     return durationMs
   }
 
   async function recordTake(
     noteId: string,
-    isStopRequested: () => boolean,
+    signal: AbortSignal,
   ): Promise<RecorderState['failure']> {
     if (!(await microphone.requestPermission())) return 'permissionDenied'
-    if (isStopRequested()) return undefined
+    if (signal.aborted) return undefined
     const [, durationMs] = await attemptAsync(async () => {
       await microphone.prepare()
       // iOS ignores a stop that arrives during `prepare`, so the request is checked again here.
-      return isStopRequested() ? 0 : recordUntil(isStopRequested)
+      return signal.aborted ? 0 : recordUntilAborted(signal)
     })
     // Also after a failure, because `stop` releases the microphone.
     const uri = await microphone.stop()
@@ -84,19 +86,17 @@ export function createRecorder(
 
   function startRecording(noteId: string) {
     if (state.getState().phase !== 'idle') return
-    const take = { isStopRequested: false }
+    const take = new AbortController()
     currentTake = take
     state.setState({ ...IDLE_RECORDER_STATE, phase: 'starting' })
     lastTakeSaved = enqueueTake(async () => {
-      const failure = await recordTake(noteId, () => take.isStopRequested).catch(
-        () => 'deviceError' as const,
-      )
+      const failure = await recordTake(noteId, take.signal).catch(() => 'deviceError' as const)
       if (currentTake === take) state.setState({ ...IDLE_RECORDER_STATE, failure })
     })
   }
 
   function stopRecording() {
-    currentTake.isStopRequested = true
+    currentTake?.abort()
     state.setState({ phase: 'idle' })
     return lastTakeSaved
   }

@@ -41,8 +41,9 @@ function patchNote(notebook: Notebook, noteId: string, patch: Partial<Note>): No
 
 /** Does nothing if the note already exists or its student does not. */
 export function insertNote(notebook: Notebook, note: Note): Notebook {
-  if (findById(notebook.notes, note.id) || !findById(notebook.students, note.studentId))
+  if (findById(notebook.notes, note.id) || !findById(notebook.students, note.studentId)) {
     return notebook
+  }
   const notes = notebook.notes.slice()
   const index = notes.findIndex(({ createdAt }) => createdAt <= note.createdAt)
   notes.splice(index === -1 ? notes.length : index, 0, note)

@@ -28,8 +28,9 @@ export function saveFinalNotes(
   for (const noteId of noteIds) context.structurer.cancelStructuring(noteId)
   const now = context.runtime.getTime()
   return commitWithAudioCleanup(context, (notebook) => {
-    for (const noteId of noteIds)
+    for (const noteId of noteIds) {
       notebook = distributeGroupNote(finalizeNote(notebook, noteId, now), noteId)
+    }
     return followingChange(notebook)
   })
 }

@@ -77,8 +77,9 @@ export class AudioRecorder extends SharedObject {
   }
 
   captureSpeech(text) {
-    if (this.state === 'recording' && this.isInputConnected)
+    if (this.state === 'recording' && this.isInputConnected) {
       new File(this.uri).write(text, { append: true })
+    }
   }
 
   /** Both phones pause in the background and resume by themselves. */

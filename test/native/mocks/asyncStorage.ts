@@ -12,15 +12,20 @@ export function resetStorage(entries = []) {
 
 function readValue(key) {
   const value = storage.entries.get(key) ?? null
-  if (Platform.OS === 'android' && Buffer.byteLength(value ?? '') > ANDROID_MAX_READABLE_BYTE_COUNT)
+  if (
+    Platform.OS === 'android' &&
+    Buffer.byteLength(value ?? '') > ANDROID_MAX_READABLE_BYTE_COUNT
+  ) {
     throw new Error('Row too big to fit into CursorWindow')
+  }
   return value
 }
 
 /** A batch is atomic on Android. iOS keeps the entries that it wrote before a failure. */
 async function multiSet(entries) {
-  if (Platform.OS === 'android' && entries.length > storage.remainingWriteCount)
+  if (Platform.OS === 'android' && entries.length > storage.remainingWriteCount) {
     throw new Error('database or disk is full')
+  }
   for (const [key, value] of entries) {
     if (storage.remainingWriteCount === 0) throw new Error('Failed to write value')
     storage.remainingWriteCount -= 1

@@ -47,8 +47,9 @@ async function requestRecordingPermissionsAsync() {
 }
 
 async function setAudioModeAsync(mode) {
-  if (isIos && mode.allowsRecording && !mode.playsInSilentMode)
+  if (isIos && mode.allowsRecording && !mode.playsInSilentMode) {
     throw new Error('playsInSilentMode == false and allowsRecording == true cannot be set on iOS')
+  }
   audioDevice.mode = mode
 }
 

@@ -27,8 +27,9 @@ export async function printToFileAsync(options) {
 
 /** Resolves when the sheet closes, whether or not the user shared the file. */
 export async function shareAsync(uri, options) {
-  if (Platform.OS === 'android' && documents.closeShareSheet)
+  if (Platform.OS === 'android' && documents.closeShareSheet) {
     throw new Error('Another share request is being processed now.')
+  }
   const file = new File(uri)
   documents.sharedFiles.push({ ...options, uri, name: file.name, bytes: file.bytesSync() })
   await new Promise((resolve) => (documents.closeShareSheet = resolve))
@@ -38,8 +39,9 @@ export async function shareAsync(uri, options) {
 export async function getDocumentAsync({ type = '*/*' } = {}) {
   // Android providers report CSV and backup files under many types, so a filter disables them.
   const isFileDisabled = Platform.OS === 'android' && type !== '*/*'
-  if (documents.pickedContent === undefined || isFileDisabled)
+  if (documents.pickedContent === undefined || isFileDisabled) {
     return { canceled: true, assets: null }
+  }
   const cachedCopy = new File(Paths.cache, 'DocumentPicker', randomUUID())
   writeFile(cachedCopy, documents.pickedContent)
   return { canceled: false, assets: [{ uri: cachedCopy.uri }] }

@@ -38,15 +38,17 @@ export function revokeRemovedShares(
 ): Promise<void> {
   return runExclusively(context, async () => {
     const shares = listRemovedShares(context.store.getNotebook(), change)
-    if (shares.length > 0)
+    if (shares.length > 0) {
       await deleteRecords(await openSession(context), shares, { isRevoked: true })
+    }
   })
 }
 
 export function revokeNoteLink(context: SharingContext, noteId: string): Promise<void> {
   return runExclusively(context, async () => {
     const { share } = getById(context.store.getNotebook().notes, noteId)
-    if (share?.mayBeOnline)
+    if (share?.mayBeOnline) {
       await deleteRecord(await openSession(context), share, { isRevoked: true })
+    }
   })
 }

@@ -14,6 +14,7 @@ import { browserRefiner } from './src/browserRefiner'
 import { createEmulatorCloud } from './src/cloud/createEmulatorCloud'
 import { localBilling } from './src/localBilling'
 import { mountDevPanel } from './src/mountDevPanel'
+import { isSampleRequested, writeSampleAndReload } from './src/sample/sampleRequest'
 import { createLocalTranscriber } from './src/speech/createLocalTranscriber'
 
 declare global {
@@ -44,5 +45,6 @@ const services: Services = {
   ...window.serviceOverrides,
 }
 
-registerRootComponent(createApp(services))
-mountDevPanel(services)
+if (isSampleRequested()) void writeSampleAndReload(services)
+else registerRootComponent(createApp(services))
+mountDevPanel()

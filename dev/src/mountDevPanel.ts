@@ -1,5 +1,3 @@
-import { openNotebook } from '@saywell/core/store/storage/openNotebook'
-import type { Services } from '@saywell/mobile/src/app/services'
 import { createElement } from './browser/createElement'
 import {
   expireSubscription,
@@ -7,20 +5,10 @@ import {
   startSubscription,
   STORE_OUTCOMES,
 } from './localBilling'
-import { generateNotebook } from './sample/generateNotebook'
-
-const SAMPLE_SIZE = { classCount: 3, classSize: 22, noteCount: 240, dayCount: 100 }
+import { requestSample } from './sample/sampleRequest'
 
 /** Adds the "Dev" control to the page, outside the app's React tree. */
-export function mountDevPanel({ storage, runtime }: Services): void {
-  async function loadSample() {
-    const { notebook, saveNotebook } = await openNotebook(storage, runtime)
-    if (notebook.classes.length > 0 && !confirm('Replace the current notebook?')) return
-    await saveNotebook(generateNotebook(SAMPLE_SIZE, runtime))
-    await startSubscription()
-    location.reload()
-  }
-
+export function mountDevPanel(): void {
   async function expirePro() {
     await expireSubscription()
     location.reload()
@@ -38,7 +26,7 @@ export function mountDevPanel({ storage, runtime }: Services): void {
       'details',
       { id: 'dev-panel' },
       createElement('summary', {}, 'Dev'),
-      createElement('button', { onclick: loadSample }, 'Load sample notebook'),
+      createElement('button', { onclick: requestSample }, 'Load sample notebook'),
       createElement('label', {}, 'Purchases ', outcomeSelect),
       createElement('button', { onclick: expirePro }, 'Expire Pro'),
     ),

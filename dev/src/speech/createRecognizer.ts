@@ -44,9 +44,9 @@ export function createRecognizer(): Recognizer {
 function sendRequest(worker: Worker, request: object): Promise<{ hyp?: string }> {
   return new Promise((resolve, reject) => {
     worker.onmessage = ({ data }: MessageEvent<WorkerResponse>) => {
-      if (data.status === 'error')
+      if (data.status === 'error') {
         reject(new Error(`PocketSphinx command "${data.command}" failed`))
-      else resolve(data)
+      } else resolve(data)
     }
     worker.onerror = (event) => {
       // Without this, the browser also reports the error as uncaught on `window`.

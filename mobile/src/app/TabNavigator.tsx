@@ -3,7 +3,7 @@ import { wording } from '@saywell/core/data/wording'
 import House from 'lucide-react-native/icons/house'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Users from 'lucide-react-native/icons/users'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { ClassListScreen } from '../features/classes/ClassListScreen'
 import { DashboardScreen } from '../features/dashboard/DashboardScreen'
 import { SearchScreen } from '../features/search/SearchScreen'
@@ -14,6 +14,9 @@ import type { TabParams } from './routes'
 import { CONTENT_COLUMN, createStyles, RADIUS, SPACING } from './theme'
 
 const Tab = createBottomTabNavigator<TabParams>()
+
+/** React Native maps `tab` to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 const TABS = [
   { name: 'Dashboard', label: wording.dashboard.title, icon: House },
@@ -31,7 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -6,6 +6,10 @@ import { createStyles, RADIUS, SPACING } from '../app/theme'
 import { Button, type LabeledAction } from './Button'
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
+
+/** On a narrow screen, a longer message takes the full width and its action wraps below. */
+const MAX_INLINE_MESSAGE_LENGTH = 50
 
 interface BannerProps {
   message: string
@@ -21,9 +25,12 @@ export function Banner({
   action,
 }: BannerProps) {
   const styles = useStyles()
+  useAnnouncement(isError ? message : undefined)
   return (
     <View role={isError ? 'alert' : undefined} style={styles.banner}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, message.length > MAX_INLINE_MESSAGE_LENGTH && styles.wideContent]}
+      >
         <Icon icon={icon} color={isError ? 'danger' : 'accent'} size={19} />
         <Text variant="caption" style={styles.message}>
           {message}
@@ -47,9 +54,10 @@ const useStyles = createStyles((colors) => ({
   content: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexBasis: 210,
+    flexBasis: 140,
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
+  wideContent: { flexBasis: 220 },
   message: { flex: 1 },
 }))

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  flexible: { flex: 1, paddingHorizontal: SPACING.sm },
+  flexible: { flex: 1, paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
 })

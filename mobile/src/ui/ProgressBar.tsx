@@ -19,6 +19,7 @@ export function ProgressBar({ label, value, max = 1 }: ProgressBarProps) {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

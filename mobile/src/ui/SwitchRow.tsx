@@ -18,7 +18,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
         <ListRow title={title} subtitle={subtitle} />
       </Column>
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         hitSlop={SPACING.md}

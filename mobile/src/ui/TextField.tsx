@@ -1,6 +1,7 @@
 import { Column } from './layout'
 import { Text } from './Text'
 import { TextInput, type TextInputProps } from './TextInput'
+import { useAnnouncement } from './useAnnouncement'
 
 export interface TextFieldProps extends TextInputProps {
   hint?: string
@@ -10,6 +11,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({ hint, error, ...props }: TextFieldProps) {
   const isInvalid = error !== undefined
   const message = error ?? hint
+  useAnnouncement(error)
   return (
     <Column gap="xs">
       <Text variant="label">{props.label}</Text>

@@ -35,8 +35,9 @@ export function RestorePreview({ backup }: { backup: Backup }) {
     if (
       hasOwnRecords &&
       !(await confirmDestructiveAction(text.replace, warning, text.replaceKeyword))
-    )
+    ) {
       return
+    }
     const change = (current: Notebook) => restoreBackup(current, backup)
     if (!(await revokeBeforeDeletion(app, change))) return
     await runWithProgress(text.restoring, () => commitWithAudioCleanup(app, change))

@@ -6,7 +6,8 @@ export function useStartNote() {
   const navigation = useStackNavigation()
   const { runtime } = useApp()
   return function startNote(params: Omit<StackParams['NoteEditor'], 'noteId'>) {
-    if (navigation.isFocused())
+    if (navigation.isFocused()) {
       navigation.navigate('NoteEditor', { noteId: runtime.createId(), ...params })
+    }
   }
 }

@@ -36,7 +36,7 @@ export function RosterImportScreen({ route }: RouteProps<'RosterImport'>) {
     }
   })
 
-  if (file && 'table' in file)
+  if (file && 'table' in file) {
     return (
       <RosterPreview
         header={header}
@@ -45,6 +45,7 @@ export function RosterImportScreen({ route }: RouteProps<'RosterImport'>) {
         onPickAnother={pickAction.run}
       />
     )
+  }
 
   return (
     <Screen {...header}>

@@ -35,8 +35,9 @@ export function DataSettings() {
         text.deleteAllWarning,
         text.deleteAllKeyword,
       ))
-    )
+    ) {
       return
+    }
     // First, so that no export outlives the records if the app is killed part-way.
     await app.exporter.deleteCachedExports()
     if (!(await commitDeletion(app, clearNotebook))) return

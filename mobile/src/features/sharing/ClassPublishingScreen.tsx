@@ -50,8 +50,9 @@ export function ClassPublishingScreen({ route }: RouteProps<'ClassPublishing'>) 
   })
 
   function getDetails(student: Student) {
-    if (student.share.isRevoked)
+    if (student.share.isRevoked) {
       return { badge: { label: text.revokedStatus }, subtitle: text.revokedHint }
+    }
     return {
       badge: STATUS_BADGES[getProfileStatus(notebook, student, now)],
       subtitle: describeResult(results.find(({ studentId }) => studentId === student.id)),

@@ -52,12 +52,11 @@ export function ProfileSharingCard({ student }: { student: Student }) {
                 ? text.possiblyOnline
                 : text.statusHints[status]}
             </Text>
-            <Row gap="none" isWrapping>
+            <Row>
               <Chip
                 label={text.preview}
                 onPress={() => navigation.navigate('ProfilePreview', { studentId: student.id })}
               />
-              <IconButton icon={Ellipsis} label={text.moreOptions} onPress={openMoreOptions} />
             </Row>
           </Column>
           <QrCode link={link} label={text.formatQrCode(formatFullName(student))} />
@@ -80,6 +79,7 @@ export function ProfileSharingCard({ student }: { student: Student }) {
               isFlexible
             />
           )}
+          <IconButton icon={Ellipsis} label={text.moreOptions} onPress={openMoreOptions} />
         </Row>
       </Card>
     </Group>

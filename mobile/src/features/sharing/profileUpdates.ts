@@ -33,6 +33,7 @@ export async function offerProfileUpdate(app: AppContext, studentId: string): Pr
   })
   if (!isConfirmed) return
   if (canUpdate) await runWithProgress(text.publishing, () => publishAndReport(app, studentId))
-  else
+  else {
     await runWithProgress(text.takingDown, () => revokeProfile(getSharingContext(app), studentId))
+  }
 }

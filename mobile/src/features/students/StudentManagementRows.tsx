@@ -51,8 +51,9 @@ export function StudentManagementRows({
         text.delete,
         text.formatDeleteWarning(formatFullName(student)),
       ))
-    )
+    ) {
       return
+    }
     if (!(await commitDeletion(app, (notebook) => deleteStudents(notebook, [student.id])))) return
     onDeleted()
     showSnackbar(text.deleted)

@@ -87,6 +87,7 @@ const useStyles = createStyles((colors) => ({
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
     backgroundColor: colors.canvas,
   },
   handle: {

@@ -99,8 +99,9 @@ test('no request or stored document holds plaintext or the key', async ({
     requests.map((request) => [request.url(), request.headers(), request.postData()]),
   ])
   expect(transmitted).toContain(maya.share.token)
-  for (const secret of [maya.share.key, 'Okafor', '5B Maths', 'Reading is strong'])
+  for (const secret of [maya.share.key, 'Okafor', '5B Maths', 'Reading is strong']) {
     expect(transmitted).not.toContain(secret)
+  }
 })
 
 test('the app makes no request until the teacher shares, even when signed in', async ({

@@ -16,9 +16,9 @@ export function summarizeBatch(notebook: Notebook, batch: Batch): BatchSummary {
   const summary: BatchSummary = { savedCount: 0, skippedStudentIds: [], reviewNotes: [] }
   for (const step of batch.steps) {
     const note = findById(listNotes(notebook, step.studentId), step.noteId)
-    if (step.isDeferred && note && (note.status === 'draft' || note.unsavedContent))
+    if (step.isDeferred && note && (note.status === 'draft' || note.unsavedContent)) {
       summary.reviewNotes.push(note)
-    else if (note?.status === 'final') summary.savedCount += 1
+    } else if (note?.status === 'final') summary.savedCount += 1
     else summary.skippedStudentIds.push(step.studentId)
   }
   return summary

@@ -125,9 +125,9 @@ function findNameMentions(
     if (
       previous?.student === match.student &&
       /^[ -]?$/.test(text.slice(previous.end, match.start))
-    )
+    ) {
       previous.end = match.end
-    else mentions.push(match)
+    } else mentions.push(match)
   }
   return mentions
 }

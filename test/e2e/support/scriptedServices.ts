@@ -43,8 +43,9 @@ export function limitStorageWrites(page, writeCount) {
     for (const method of ['setItem', 'removeItem']) {
       const original = Storage.prototype[method]
       Storage.prototype[method] = function (...args) {
-        if (window.remainingWriteCount-- <= 0)
+        if (window.remainingWriteCount-- <= 0) {
           throw new DOMException('Storage is full', 'QuotaExceededError')
+        }
         original.apply(this, args)
       }
     }

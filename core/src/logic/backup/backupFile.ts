@@ -47,8 +47,9 @@ export function parseBackupFile(bytes: Uint8Array): EncryptedBackup {
   if (!SIGNATURE.every((byte, index) => bytes[index] === byte)) throw new BackupError('notABackup')
   const version = bytes[SIGNATURE.length] ?? 0
   if (version > FORMAT_VERSION) throw new BackupError('newerVersion')
-  if (version < FORMAT_VERSION || bytes.length <= CIPHERTEXT_OFFSET)
+  if (version < FORMAT_VERSION || bytes.length <= CIPHERTEXT_OFFSET) {
     throw new BackupError('corrupt')
+  }
   return {
     keyCheck: bytes.slice(KEY_CHECK_OFFSET, IV_OFFSET),
     iv: bytes.slice(IV_OFFSET, CIPHERTEXT_OFFSET),

@@ -7,8 +7,9 @@ export function assignColumn(
   column: number | undefined,
 ): RosterLayout {
   const { externalId, fullName, ...nameParts } = layout.columns
-  if (column === undefined || field === 'externalId')
+  if (column === undefined || field === 'externalId') {
     return { ...layout, columns: { ...layout.columns, [field]: column } }
+  }
   const keptNameParts = field === 'fullName' ? {} : nameParts
   return { ...layout, columns: { externalId, ...keptNameParts, [field]: column } }
 }

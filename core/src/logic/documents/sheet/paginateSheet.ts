@@ -54,8 +54,9 @@ function splitRows(
 
     const { size, lineHeight } = metrics.bodyFont
     const lineCount = Math.floor((freeHeight - measureRowFrame(row, metrics)) / lineHeight)
-    if (index > 0 && lineCount < MIN_SPLIT_LINE_COUNT)
+    if (index > 0 && lineCount < MIN_SPLIT_LINE_COUNT) {
       return [rows.slice(0, index), rows.slice(index)]
+    }
 
     const [text, remainder] = splitToFit(row.text, {
       widthEm: getTextWidth(row, metrics) / size,

@@ -1,10 +1,5 @@
 import { createElement } from './browser/createElement'
-import {
-  expireSubscription,
-  setStoreOutcome,
-  startSubscription,
-  STORE_OUTCOMES,
-} from './localBilling'
+import { expireSubscription, setStoreOutcome, STORE_OUTCOMES } from './localBilling'
 import { requestSample } from './sample/sampleRequest'
 
 /** Adds the "Dev" control to the page, outside the app's React tree. */

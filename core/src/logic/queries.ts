@@ -31,7 +31,10 @@ export function listStudents(notebook: Notebook, classId: string): Student[] {
 }
 
 /** Newest first. */
-export function listAssignments(notebook: Notebook, classId: string): Assignment[] {
+export function listAssignments(
+  notebook: Pick<Notebook, 'assignments'>,
+  classId: string,
+): Assignment[] {
   return notebook.assignments
     .filter((assignment) => assignment.classId === classId)
     .sort((left, right) => right.createdAt - left.createdAt)

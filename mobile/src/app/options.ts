@@ -17,7 +17,10 @@ export function toClassOption({ id, name, subject, year }: SchoolClass): Option<
   return { value: id, label: name, hint: wording.common.joinDetails(subject, year) }
 }
 
-export function listAssignmentOptions(notebook: Notebook, classId: string): Option<string>[] {
+export function listAssignmentOptions(
+  notebook: Pick<Notebook, 'assignments'>,
+  classId: string,
+): Option<string>[] {
   return listAssignments(notebook, classId).map(({ id, title }) => ({ value: id, label: title }))
 }
 

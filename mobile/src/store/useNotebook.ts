@@ -3,8 +3,11 @@ import type { Notebook } from '@saywell/core/domain/notebook'
 import { use, useCallback, useSyncExternalStore } from 'react'
 import { useApp } from './useApp'
 
-/** A screen below the top of the stack does not re-render on changes until it regains focus. */
-export function useNotebook(): Notebook {
+/**
+ * Re-renders when the selected value changes identity. A screen below the top of the stack waits
+ * until it regains focus.
+ */
+export function useNotebookSelector<Value>(selectValue: (notebook: Notebook) => Value): Value {
   const { notebookState, store } = useApp()
   const navigation = use(NavigationContext)
   const subscribe = useCallback(
@@ -20,5 +23,9 @@ export function useNotebook(): Notebook {
     },
     [navigation, notebookState],
   )
-  return useSyncExternalStore(subscribe, store.getNotebook)
+  return useSyncExternalStore(subscribe, () => selectValue(store.getNotebook()))
+}
+
+export function useNotebook(): Notebook {
+  return useNotebookSelector((notebook) => notebook)
 }

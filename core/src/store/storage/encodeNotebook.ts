@@ -2,7 +2,6 @@ import { millisecondsInWeek } from 'date-fns/constants'
 import { groupBy } from 'es-toolkit'
 import type { Note } from '../../domain/note'
 import type { Notebook } from '../../domain/notebook'
-import { memoizeByReference } from '../../logic/memoizeByReference'
 import { encodeRecords } from './envelope'
 import type { ValueChanges } from './valueStore'
 
@@ -21,17 +20,34 @@ function partitionRecords<Item>(
   ])
 }
 
-const partitionNotes = memoizeByReference((notes: readonly Note[]) =>
-  partitionRecords('notes', notes, (note) => Math.floor(note.createdAt / millisecondsInWeek)),
-)
+function getNoteKey({ createdAt }: Note): string {
+  return `notes/${Math.floor(createdAt / millisecondsInWeek)}`
+}
+
+/** A note that follows its predecessor as it does in `stored` joins it without its date being read. */
+function partitionNotes(notes: readonly Note[], stored: Partitions): Map<string, Note[]> {
+  const groups = new Map<string, Note[]>()
+  let group: Note[] = []
+  let storedGroup: readonly unknown[] = []
+  for (const note of notes) {
+    if (note !== storedGroup[group.length]) {
+      const key = getNoteKey(note)
+      group = groups.get(key) ?? []
+      storedGroup = stored.get(key) ?? []
+      groups.set(key, group)
+    }
+    group.push(note)
+  }
+  return groups
+}
 
 /** Assigns each record to its storage key. */
-export function partitionNotebook(notebook: Notebook): Partitions {
+export function partitionNotebook(notebook: Notebook, stored: Partitions): Partitions {
   return new Map<string, readonly unknown[]>([
     ['classes', notebook.classes],
     ...partitionRecords('students', notebook.students, ({ classId }) => classId),
     ...partitionRecords('assignments', notebook.assignments, ({ classId }) => classId),
-    ...partitionNotes(notebook.notes),
+    ...partitionNotes(notebook.notes, stored),
     ['phrases', notebook.phrases],
     ['settings', [notebook.settings]],
     ['entitlement', [notebook.entitlement]],

@@ -21,7 +21,7 @@ function createSaver(
   let dirtyKeys = new Set(corruptKeys)
 
   return async (notebook) => {
-    const partitions = partitionNotebook(notebook)
+    const partitions = partitionNotebook(notebook, storedPartitions)
     const changes = encodeChanges(storedPartitions, partitions, dirtyKeys)
     dirtyKeys = new Set(changes.keys())
     try {

@@ -1,9 +1,9 @@
-import { useNotebook } from '../../store/useNotebook'
+import { useNotebookSelector } from '../../store/useNotebook'
 import { BatchStepEditor } from './BatchStepEditor'
 import { BatchSummary } from './BatchSummary'
 
 export function BatchScreen() {
-  const { batch } = useNotebook()
+  const batch = useNotebookSelector((notebook) => notebook.batch)
   if (!batch) return null
   const step = batch.steps[batch.stepIndex]
   return step ? <BatchStepEditor batch={batch} step={step} /> : <BatchSummary batch={batch} />

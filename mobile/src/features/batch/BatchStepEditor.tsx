@@ -7,6 +7,7 @@ import { saveBatchStep } from '@saywell/core/store/saveNotes'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { useAction } from '../../app/useAction'
 import { useApp } from '../../store/useApp'
+import { useNotebookSelector } from '../../store/useNotebook'
 import { Button } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
 import { Column, Row } from '../../ui/layout'
@@ -31,13 +32,30 @@ function SkipButton({ step }: { step: BatchStep }) {
   )
 }
 
+function SaveButton({ noteId, isDisabled }: { noteId: string; isDisabled: boolean }) {
+  const app = useApp()
+  const saveAction = useAction(() => saveBatchStep(app, noteId))
+  return (
+    <Button
+      label={wording.batch.saveAndNext}
+      isDisabled={isDisabled}
+      onPress={saveAction.run}
+      isFlexible
+    />
+  )
+}
+
 export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep }) {
   const app = useApp()
   const { assignmentId, tone, stepIndex } = batch
   const editor = useNoteEditor({ id: step.noteId, studentId: step.studentId, assignmentId, tone })
-  const { assignments, classes } = editor.notebook
-  const menuAction = useNoteMenuAction(editor.note)
-  const saveAction = useAction(() => saveBatchStep(app, step.noteId))
+  const subtitle = useNotebookSelector(({ assignments, classes }) =>
+    wording.common.joinDetails(
+      findById(assignments, assignmentId)?.title,
+      findById(classes, batch.classId)?.name,
+    ),
+  )
+  const menuAction = useNoteMenuAction(editor)
   const progressLabel = formatBatchProgress(batch)
   const goToPreviousStep = () =>
     app.store.update((notebook) => setBatchStepIndex(notebook, stepIndex - 1))
@@ -45,10 +63,7 @@ export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep
   return (
     <NoteEditor
       editor={editor}
-      subtitle={wording.common.joinDetails(
-        findById(assignments, assignmentId)?.title,
-        findById(classes, batch.classId)?.name,
-      )}
+      subtitle={subtitle}
       actions={editor.isStored ? [menuAction] : []}
       toolbar={
         <Row gap="md">
@@ -64,14 +79,7 @@ export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep
         </Row>
       }
       secondaryButton={<SkipButton key={step.noteId} step={step} />}
-      primaryButton={
-        <Button
-          label={wording.batch.saveAndNext}
-          isDisabled={!editor.isStored}
-          onPress={saveAction.run}
-          isFlexible
-        />
-      }
+      primaryButton={<SaveButton noteId={step.noteId} isDisabled={!editor.isStored} />}
     />
   )
 }

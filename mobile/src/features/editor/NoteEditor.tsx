@@ -4,6 +4,8 @@ import { findPreviousStepNote } from '@saywell/core/logic/followUp'
 import { getStudentLabel } from '@saywell/core/logic/studentLabels'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
+import { useNotebookSelector } from '../../store/useNotebook'
+import { AfterFirstPaint } from '../../ui/AfterFirstPaint'
 import { Banner } from '../../ui/Banner'
 import { Card } from '../../ui/Card'
 import type { IconAction } from '../../ui/IconButton'
@@ -17,7 +19,25 @@ import { ThemeEditor } from '../themes/ThemeEditor'
 import { SectionFields } from './SectionFields'
 import { StructureBar } from './StructureBar'
 import { TranscriptCard } from './TranscriptCard'
-import type { NoteEditorModel } from './useNoteEditor'
+import { type NoteEditorModel, useEditedContent } from './useNoteEditor'
+
+function PreviousStep({ editor }: { editor: NoteEditorModel }) {
+  const stepNote = useNotebookSelector((notebook) =>
+    findPreviousStepNote(notebook.notes, editor.selectNote(notebook)),
+  )
+  return stepNote && <StepRow note={stepNote} caption={wording.students.previousStep} isCompact />
+}
+
+function ReadOnlySections({ editor }: { editor: NoteEditorModel }) {
+  const sections = useEditedContent(editor, (content) => content.sections)
+  return (
+    hasFeedback(sections) && (
+      <Card>
+        <SectionList sections={sections} />
+      </Card>
+    )
+  )
+}
 
 interface NoteEditorProps {
   editor: NoteEditorModel
@@ -40,24 +60,20 @@ export function NoteEditor({
   secondaryButton,
   primaryButton,
 }: NoteEditorProps) {
-  const { notebook, note, content, student, isReadOnly, editContent } = editor
-  const previousStepNote = findPreviousStepNote(notebook.notes, note)
-  const recipientCount = note.recipientIds?.length ?? 0
+  const { noteId, student, isReadOnly, selectNote, editContent } = editor
+  const recipientCount = useNotebookSelector(
+    (notebook) => selectNote(notebook).recipientIds?.length ?? 0,
+  )
+  const studentLabel = useNotebookSelector((notebook) => getStudentLabel(notebook, student.id))
   const title =
-    recipientCount > 0
-      ? wording.notes.formatGroupTitle(recipientCount + 1)
-      : getStudentLabel(notebook, student.id)
+    recipientCount > 0 ? wording.notes.formatGroupTitle(recipientCount + 1) : studentLabel
 
   if (isReadOnly) {
     return (
       <Screen title={title} subtitle={subtitle} actions={actions}>
         <ClassAccessBanner classId={student.classId} />
         {editor.isStored && <TranscriptCard editor={editor} />}
-        {hasFeedback(content.sections) && (
-          <Card>
-            <SectionList sections={content.sections} />
-          </Card>
-        )}
+        <ReadOnlySections editor={editor} />
       </Screen>
     )
   }
@@ -67,10 +83,10 @@ export function NoteEditor({
       title={title}
       subtitle={subtitle}
       actions={actions}
-      scrollResetKey={note.id}
+      scrollResetKey={noteId}
       footer={
         <RecordingControls
-          noteId={note.id}
+          noteId={noteId}
           onStart={() => editContent((current) => current)}
           leftButton={secondaryButton}
           rightButton={primaryButton}
@@ -82,19 +98,14 @@ export function NoteEditor({
         {recipientCount > 0 && (
           <Banner icon={Users} message={wording.notes.formatGroupHint(student.firstName)} />
         )}
-        {recipientCount === 0 && previousStepNote && (
-          <StepRow note={previousStepNote} caption={wording.students.previousStep} isCompact />
-        )}
+        {recipientCount === 0 && <PreviousStep editor={editor} />}
         <TranscriptCard editor={editor} />
-        <StructureBar key={note.id} editor={editor} />
+        <StructureBar key={noteId} editor={editor} />
         <SectionFields editor={editor} />
       </Column>
-      <ThemeEditor
-        key={note.id}
-        themes={content.themes}
-        sections={content.sections}
-        editContent={editContent}
-      />
+      <AfterFirstPaint key={noteId}>
+        <ThemeEditor editor={editor} />
+      </AfterFirstPaint>
     </Screen>
   )
 }

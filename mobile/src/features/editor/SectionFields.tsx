@@ -1,15 +1,13 @@
 import { SECTION_LABELS } from '@saywell/core/data/sectionLabels'
 import { wording } from '@saywell/core/data/wording'
 import { hasFeedback, SECTION_KEYS, type SectionKey } from '@saywell/core/domain/sections'
-import type { Student } from '@saywell/core/domain/student'
 import { setSection } from '@saywell/core/logic/notes/content'
 import { getPlaceholder } from '@saywell/core/logic/placeholders'
-import type { ContentEdit } from '@saywell/core/store/notes'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Bookmark from 'lucide-react-native/icons/bookmark'
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MIN_TOUCH_SIZE, SPACING } from '../../app/theme'
+import { useNotebookSelector } from '../../store/useNotebook'
 import { RowCard } from '../../ui/Card'
 import { IconButton } from '../../ui/IconButton'
 import { Column } from '../../ui/layout'
@@ -19,27 +17,23 @@ import { Text } from '../../ui/Text'
 import { TextInput } from '../../ui/TextInput'
 import { PhraseSheet } from '../phrases/PhraseSheet'
 import { SentenceSheet } from './SentenceSheet'
-import type { NoteEditorModel } from './useNoteEditor'
+import { type NoteEditorModel, useEditedContent } from './useNoteEditor'
 
-interface SectionFieldProps {
-  section: SectionKey
-  text: string
-  /** What a family reads if `text` stays blank. Undefined until the note has any feedback. */
-  placeholder?: string
-  student: Student
-  hasPhrases: boolean
-  editContent: (edit: ContentEdit) => void
-}
-
-const SectionField = memo(function SectionField({
-  text,
-  placeholder,
-  hasPhrases,
-  ...target
-}: SectionFieldProps) {
-  const { section, editContent } = target
-  const label = SECTION_LABELS.en[section]
+function SectionField({ editor, section }: { editor: NoteEditorModel; section: SectionKey }) {
+  const { student, editContent } = editor
+  const text = useEditedContent(editor, ({ sections }) => sections[section])
   const isBlank = text.trim() === ''
+  // What a family reads if the section stays blank. Until there is feedback, a hint is shown instead.
+  const placeholder = useEditedContent(editor, ({ sections, tone }) =>
+    isBlank && hasFeedback(sections) ? getPlaceholder(section, tone, 'en') : undefined,
+  )
+  const hasPhrases = useNotebookSelector(({ phrases }) => phrases.length > 0)
+  const label = SECTION_LABELS.en[section]
+  const target = { section, student, editContent }
+  const openSentences = () =>
+    void openSheet((close) => <SentenceSheet {...target} text={text} close={close} />)
+  const openPhrases = () => void openSheet((close) => <PhraseSheet {...target} close={close} />)
+
   return (
     <>
       <View style={styles.header}>
@@ -55,16 +49,14 @@ const SectionField = memo(function SectionField({
           <IconButton
             icon={ArrowUpDown}
             label={wording.notes.formatSentences(label)}
-            onPress={() =>
-              void openSheet((close) => <SentenceSheet {...target} text={text} close={close} />)
-            }
+            onPress={openSentences}
           />
         )}
         {hasPhrases && (
           <IconButton
             icon={Bookmark}
             label={wording.phrases.formatInsert(label)}
-            onPress={() => void openSheet((close) => <PhraseSheet {...target} close={close} />)}
+            onPress={openPhrases}
           />
         )}
       </View>
@@ -79,22 +71,13 @@ const SectionField = memo(function SectionField({
       />
     </>
   )
-})
+}
 
 export function SectionFields({ editor }: { editor: NoteEditorModel }) {
-  const { sections, tone } = editor.content
   return (
     <RowCard>
       {SECTION_KEYS.map((section) => (
-        <SectionField
-          key={section}
-          section={section}
-          text={sections[section]}
-          placeholder={hasFeedback(sections) ? getPlaceholder(section, tone, 'en') : undefined}
-          student={editor.student}
-          hasPhrases={editor.notebook.phrases.length > 0}
-          editContent={editor.editContent}
-        />
+        <SectionField key={section} editor={editor} section={section} />
       ))}
     </RowCard>
   )

@@ -1,7 +1,7 @@
 import { wording } from '@saywell/core/data/wording'
 import type { NoteContent } from '@saywell/core/domain/note'
 import type { Tone } from '@saywell/core/domain/tone'
-import { restoreSections } from '@saywell/core/logic/notes/content'
+import { getWorkingContent, restoreSections } from '@saywell/core/logic/notes/content'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState } from 'react'
 import { ActivityIndicator, Keyboard } from 'react-native'
@@ -15,33 +15,37 @@ import { Chip } from '../../ui/Chip'
 import { Row } from '../../ui/layout'
 import { SelectChip } from '../../ui/selectors'
 import { showSnackbar } from '../../ui/Snackbar'
-import type { NoteEditorModel } from './useNoteEditor'
+import { type NoteEditorModel, useEditedContent } from './useNoteEditor'
 
 export function StructureBar({ editor }: { editor: NoteEditorModel }) {
   const colors = useColors()
-  const { structurer } = useApp()
-  const { note, content, editContent } = editor
+  const { store, structurer } = useApp()
+  const { noteId, selectNote, editContent } = editor
+  const currentTone = useEditedContent(editor, (content) => content.tone)
+  const engine = useEditedContent(editor, (content) => content.engine)
+  const hasManualEdits = useEditedContent(editor, (content) => content.hasManualEdits)
   const [replacedContent, setReplacedContent] = useState<NoteContent>()
 
   const structureAction = useAction(async () => {
+    const content = getWorkingContent(selectNote(store.getNotebook()))
     if (content.transcript.trim() === '') {
       showSnackbar(wording.notes.structureNeedsText)
       return
     }
     Keyboard.dismiss()
     if (content.hasManualEdits) setReplacedContent(content)
-    await structurer.structureNote(note.id)
+    await structurer.structureNote(noteId)
   })
 
   function changeTone(tone: Tone) {
     editContent((current) => ({ ...current, tone }))
-    if (!content.hasManualEdits) void structurer.structureNote(note.id)
+    if (!hasManualEdits) void structurer.structureNote(noteId)
   }
 
   function undoStructuring(previous: NoteContent) {
     editContent((current) => restoreSections(current, previous))
     setReplacedContent(undefined)
-    void structurer.structureChanges(note.id)
+    void structurer.structureChanges(noteId)
   }
 
   return (
@@ -50,17 +54,17 @@ export function StructureBar({ editor }: { editor: NoteEditorModel }) {
         <SelectChip
           label={wording.notes.tone}
           options={TONE_OPTIONS}
-          value={content.tone}
+          value={currentTone}
           onChange={changeTone}
         />
         <Chip icon={Sparkles} label={wording.notes.structure} onPress={structureAction.run} />
         {structureAction.isRunning ? (
           <ActivityIndicator aria-label={wording.notes.structuring} color={colors.accent} />
         ) : (
-          content.engine && <Badge label={wording.notes.engines[content.engine]} />
+          engine && <Badge label={wording.notes.engines[engine]} />
         )}
       </Row>
-      {replacedContent && !content.hasManualEdits && (
+      {replacedContent && !hasManualEdits && (
         <Banner
           message={wording.notes.editsReplaced}
           action={{ label: wording.common.undo, onPress: () => undoStructuring(replacedContent) }}

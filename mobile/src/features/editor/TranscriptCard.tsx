@@ -6,11 +6,13 @@ import { Column } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { TextInput } from '../../ui/TextInput'
 import { RecordingRow } from '../recording/RecordingRow'
-import type { NoteEditorModel } from './useNoteEditor'
+import { type NoteEditorModel, useEditedContent } from './useNoteEditor'
 
 export function TranscriptCard({ editor }: { editor: NoteEditorModel }) {
   const { structurer, transcriber } = useApp()
-  const { note, content, editContent, isReadOnly } = editor
+  const { noteId, editContent, isReadOnly } = editor
+  const transcript = useEditedContent(editor, (content) => content.transcript)
+  const recordings = useEditedContent(editor, (content) => content.recordings)
   return (
     <Card>
       <Column gap="xs">
@@ -22,17 +24,17 @@ export function TranscriptCard({ editor }: { editor: NoteEditorModel }) {
           placeholder={
             transcriber ? wording.notes.transcriptPlaceholder : wording.notes.typingPlaceholder
           }
-          value={content.transcript}
+          value={transcript}
           onChangeText={(text) => editContent((current) => setTranscript(current, text))}
-          onBlur={() => void structurer.structureChanges(note.id)}
+          onBlur={() => void structurer.structureChanges(noteId)}
           readOnly={isReadOnly}
           multiline
           isBorderless
         />
-        {content.recordings.map((recording, index) => (
+        {recordings.map((recording, index) => (
           <RecordingRow
             key={recording.fileName}
-            noteId={note.id}
+            noteId={noteId}
             recording={recording}
             ordinal={index + 1}
             isReadOnly={isReadOnly}

@@ -1,6 +1,7 @@
 import type { Note, NoteContent } from '@saywell/core/domain/note'
 import type { Notebook } from '@saywell/core/domain/notebook'
 import type { Student } from '@saywell/core/domain/student'
+import { memoizeByReference } from '@saywell/core/logic/memoizeByReference'
 import { getWorkingContent } from '@saywell/core/logic/notes/content'
 import { findPlanLimit } from '@saywell/core/logic/plan'
 import { findById, getById } from '@saywell/core/logic/records'
@@ -13,20 +14,18 @@ import {
   type NoteFields,
 } from '@saywell/core/store/notes'
 import { useCallback, useEffect, useMemo } from 'react'
-import { useStore } from 'zustand'
 import { useApp } from '../../store/useApp'
-import { useNotebook } from '../../store/useNotebook'
+import { useNotebookSelector } from '../../store/useNotebook'
 import { useNow } from '../../store/useNow'
 
+/** Holds no text, so that a keystroke re-renders only the fields that select it. */
 export interface NoteEditorModel {
-  notebook: Notebook
-  note: Note
-  content: NoteContent
+  noteId: string
   student: Student
   /** False for a new note until its first edit. */
   isStored: boolean
   isReadOnly: boolean
-  isTranscribing: boolean
+  selectNote: (notebook: Notebook) => Note
   editContent: (edit: ContentEdit) => void
 }
 
@@ -38,10 +37,8 @@ export function useNoteEditor({
   tone,
   recipientIds,
 }: NoteFields): NoteEditorModel {
-  const { store, runtime, recorder, dictation, dictationState } = useApp()
-  const notebook = useNotebook()
+  const { store, runtime, recorder } = useApp()
   const now = useNow()
-  const isTranscribing = useStore(dictationState, () => dictation.isTranscribing(id))
   const blankNote = useMemo(
     () => createBlankNote({ id, studentId, assignmentId, tone, recipientIds }, runtime.getTime()),
     [id, studentId, assignmentId, tone, recipientIds, runtime],
@@ -64,17 +61,26 @@ export function useNoteEditor({
     return () => void closeNote()
   }, [recorder, store, id])
 
-  const note = findById(notebook.notes, id) ?? blankNote
-  const student = getById(notebook.students, note.studentId)
-  return {
-    notebook,
-    note,
-    content: getWorkingContent(note),
-    student,
-    isStored: note !== blankNote,
-    isReadOnly:
-      findPlanLimit(notebook, { type: 'editClass', classId: student.classId }, now) !== undefined,
-    isTranscribing,
-    editContent,
-  }
+  // Memoized, because looking for a note that is not stored yet visits every note.
+  const findStoredNote = useMemo(
+    () => memoizeByReference(({ notes }: Notebook) => findById(notes, id) ?? null),
+    [id],
+  )
+  const selectNote = (notebook: Notebook) => findStoredNote(notebook) ?? blankNote
+  const isStored = useNotebookSelector((notebook) => findStoredNote(notebook) !== null)
+  const student = useNotebookSelector((notebook) =>
+    getById(notebook.students, selectNote(notebook).studentId),
+  )
+  const limit = useNotebookSelector((notebook) =>
+    findPlanLimit(notebook, { type: 'editClass', classId: student.classId }, now),
+  )
+  return { noteId: id, student, isStored, isReadOnly: limit !== undefined, selectNote, editContent }
+}
+
+/** Selects from the content being edited. `selectValue` must not create an object. */
+export function useEditedContent<Value>(
+  { selectNote }: NoteEditorModel,
+  selectValue: (content: NoteContent) => Value,
+): Value {
+  return useNotebookSelector((notebook) => selectValue(getWorkingContent(selectNote(notebook))))
 }

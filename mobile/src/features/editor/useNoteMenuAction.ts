@@ -1,5 +1,4 @@
 import { wording } from '@saywell/core/data/wording'
-import type { Note } from '@saywell/core/domain/note'
 import type { Notebook } from '@saywell/core/domain/notebook'
 import { listActiveClasses, listStudents } from '@saywell/core/logic/queries'
 import { getById } from '@saywell/core/logic/records'
@@ -19,6 +18,7 @@ import { confirmDestructiveAction } from '../../ui/sheets/requestConfirmation'
 import { showSnackbar } from '../../ui/Snackbar'
 import { commitDeletion } from '../sharing/commitDeletion'
 import { offerProfileUpdate } from '../sharing/profileUpdates'
+import type { NoteEditorModel } from './useNoteEditor'
 
 const text = wording.notes
 
@@ -38,23 +38,27 @@ async function requestStudent(notebook: Notebook, currentStudentId: string) {
   return requestChoice(text.move, studentOptions, currentStudentId)
 }
 
-/** The header button that moves or deletes `note`. */
-export function useNoteMenuAction(note: Note, onRemoved?: () => void): IconAction {
+/** The header button that moves or deletes the edited note. */
+export function useNoteMenuAction(
+  { noteId, student, selectNote }: NoteEditorModel,
+  onRemoved?: () => void,
+): IconAction {
   const app = useApp()
   const { store, runtime } = app
 
   async function removeFromStudent(change: NotebookChange, message: string) {
-    app.structurer.cancelStructuring(note.id)
+    const { status } = selectNote(store.getNotebook())
+    app.structurer.cancelStructuring(noteId)
     if (!(await commitDeletion(app, change))) return
     onRemoved?.()
     showSnackbar(message)
-    if (note.status === 'final') await offerProfileUpdate(app, note.studentId)
+    if (status === 'final') await offerProfileUpdate(app, student.id)
   }
 
   async function moveToStudent() {
-    const choice = await requestStudent(store.getNotebook(), note.studentId)
-    if (!choice || choice.value === note.studentId) return
-    const move = { noteId: note.id, studentId: choice.value, replacementNoteId: runtime.createId() }
+    const choice = await requestStudent(store.getNotebook(), student.id)
+    if (!choice || choice.value === student.id) return
+    const move = { noteId, studentId: choice.value, replacementNoteId: runtime.createId() }
     await removeFromStudent(
       (notebook) => moveNote(notebook, move, runtime.getTime()),
       text.formatMoved(choice.label),
@@ -63,7 +67,7 @@ export function useNoteMenuAction(note: Note, onRemoved?: () => void): IconActio
 
   async function confirmAndDelete() {
     if (!(await confirmDestructiveAction(text.delete, text.deleteWarning))) return
-    await removeFromStudent((notebook) => deleteNote(notebook, note.id), text.deleted)
+    await removeFromStudent((notebook) => deleteNote(notebook, noteId), text.deleted)
   }
 
   function openNoteMenu() {

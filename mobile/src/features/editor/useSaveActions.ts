@@ -5,6 +5,7 @@ import { saveFinalNotes } from '@saywell/core/store/saveNotes'
 import { useAction } from '../../app/useAction'
 import { confirmDiscard } from '../../app/useDiscardGuard'
 import { useApp } from '../../store/useApp'
+import { useNotebookSelector } from '../../store/useNotebook'
 import { showSnackbar } from '../../ui/Snackbar'
 import type { NoteEditorModel } from './useNoteEditor'
 
@@ -12,25 +13,29 @@ const text = wording.notes
 
 /** The two buttons beside the record button, for a draft or for a final note. */
 export function useSaveActions(
-  { note, isStored, isTranscribing }: NoteEditorModel,
+  { noteId, isStored, selectNote }: NoteEditorModel,
   closeScreen: () => void,
 ) {
   const app = useApp()
+  const status = useNotebookSelector((notebook) => selectNote(notebook).status)
+  const hasUnsavedContent = useNotebookSelector((notebook) =>
+    Boolean(selectNote(notebook).unsavedContent),
+  )
 
   const saveFinal = useAction(async () => {
     await app.recorder.stopRecording()
-    if (app.dictation.isTranscribing(note.id)) {
+    if (app.dictation.isTranscribing(noteId)) {
       showSnackbar(text.stillTranscribing)
       return
     }
-    await saveFinalNotes(app, [note.id])
+    await saveFinalNotes(app, [noteId])
     closeScreen()
     showSnackbar(text.saved)
   })
 
   const saveDraft = useAction(async () => {
     await app.recorder.stopRecording()
-    void app.structurer.structureChanges(note.id)
+    void app.structurer.structureChanges(noteId)
     // The draft is already in memory. An empty commit confirms that storage accepted it.
     await app.store.commit((notebook) => notebook)
     closeScreen()
@@ -40,27 +45,27 @@ export function useSaveActions(
   const discardChanges = useAction(async () => {
     await app.recorder.stopRecording()
     if (!(await confirmDiscard(text.discardWarning))) return
-    app.structurer.cancelStructuring(note.id)
-    await commitWithAudioCleanup(app, (notebook) => discardUnsavedContent(notebook, note.id))
+    app.structurer.cancelStructuring(noteId)
+    await commitWithAudioCleanup(app, (notebook) => discardUnsavedContent(notebook, noteId))
     closeScreen()
   })
 
-  if (note.status === 'draft') {
+  if (status === 'draft') {
     return {
       secondaryAction: { label: text.saveDraft, onPress: saveDraft.run, isDisabled: !isStored },
-      primaryAction: { label: text.saveFinal, onPress: saveFinal.run, isDisabled: isTranscribing },
+      primaryAction: { label: text.saveFinal, onPress: saveFinal.run },
     }
   }
   return {
     secondaryAction: {
       label: text.discardChanges,
       onPress: discardChanges.run,
-      isDisabled: !note.unsavedContent,
+      isDisabled: !hasUnsavedContent,
     },
     primaryAction: {
       label: text.saveChanges,
       onPress: saveFinal.run,
-      isDisabled: !note.unsavedContent || isTranscribing,
+      isDisabled: !hasUnsavedContent,
     },
   }
 }

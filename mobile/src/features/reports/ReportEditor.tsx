@@ -66,6 +66,7 @@ export function ReportEditor({ header, options, drafts, onChangeOptions }: Repor
       }
     >
       <CardList
+        hasTextInputs
         items={comments}
         getKey={({ studentId }) => studentId}
         renderItem={({ studentId, ...comment }) => (

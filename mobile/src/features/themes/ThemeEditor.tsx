@@ -1,35 +1,33 @@
 import { wording } from '@saywell/core/data/wording'
 import { MAX_LENGTH } from '@saywell/core/domain/limits'
-import type { Sections } from '@saywell/core/domain/sections'
 import { offerThemes } from '@saywell/core/logic/offerThemes'
 import { addTheme, listEarlierThemes } from '@saywell/core/logic/themes'
-import type { ContentEdit } from '@saywell/core/store/notes'
 import Plus from 'lucide-react-native/icons/plus'
 import X from 'lucide-react-native/icons/x'
-import { memo, useState } from 'react'
+import { useState } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 import { useApp } from '../../store/useApp'
 import { Chip } from '../../ui/Chip'
 import { Group } from '../../ui/Group'
 import { Row } from '../../ui/layout'
 import { TextInput } from '../../ui/TextInput'
+import { type NoteEditorModel, useEditedContent } from '../editor/useNoteEditor'
 
-interface ThemeEditorProps {
-  themes: string[]
-  sections: Sections
-  editContent: (edit: ContentEdit) => void
-}
-
-export const ThemeEditor = memo(function ThemeEditor({
-  themes,
-  sections,
-  editContent,
-}: ThemeEditorProps) {
+export function ThemeEditor({ editor }: { editor: NoteEditorModel }) {
+  const { editContent } = editor
+  const themes = useEditedContent(editor, (content) => content.themes)
   const { store } = useApp()
   const [earlierThemes] = useState(() => listEarlierThemes(store.getNotebook()))
   // Typed text is stored as a tag on every keystroke, so that saving without Return keeps it.
   const [entry, setEntry] = useState<{ text: string; confirmedThemes: string[] }>()
   const typedText = entry?.text ?? ''
   const selectedThemes = entry?.confirmedThemes ?? themes
+  const offeredThemes = useEditedContent(
+    editor,
+    useShallow(({ sections }) =>
+      offerThemes({ sections, earlierThemes, selectedThemes, typedText }),
+    ),
+  )
 
   function changeText(text: string) {
     setEntry({ text, confirmedThemes: selectedThemes })
@@ -54,7 +52,7 @@ export const ThemeEditor = memo(function ThemeEditor({
             onPress={() => confirmThemes(themes.filter((other) => other !== theme))}
           />
         ))}
-        {offerThemes({ sections, earlierThemes, selectedThemes, typedText }).map((theme) => (
+        {offeredThemes.map((theme) => (
           <Chip
             key={theme}
             label={theme}
@@ -77,4 +75,4 @@ export const ThemeEditor = memo(function ThemeEditor({
       />
     </Group>
   )
-})
+}

@@ -37,6 +37,12 @@ describe('restoreBackup', () => {
     expect(restored).toMatchObject({ notes: [buildNote()], batch: undefined })
   })
 
+  it('keeps the recordings of a note that is also in the backup', () => {
+    const recordings = [buildRecording('a.m4a')]
+    const current = buildNotebook({ notes: [buildNote({ content: { recordings } })] })
+    expect(restoreOnto(current, current).notes[0].content.recordings).toEqual(recordings)
+  })
+
   it('keeps the entitlement and the unreadable values of the device', () => {
     const deviceState = { entitlement: PRO_ENTITLEMENT, unreadableValues: [{ id: 'value-1' }] }
     expect(restoreOnto(buildNotebook(deviceState), buildNotebook())).toMatchObject(deviceState)

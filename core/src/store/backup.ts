@@ -1,18 +1,19 @@
 import { wording } from '../data/wording'
 import type { Backup } from '../domain/backup'
-import type { Note } from '../domain/note'
+import type { Note, Recording } from '../domain/note'
 import type { Notebook } from '../domain/notebook'
 import type { Share } from '../domain/share'
+import type { Student } from '../domain/student'
 import { encryptBackup } from '../logic/backup/backupFile'
 import { toCalendarDate } from '../logic/dates'
 import type { Cipher } from '../ports/cipher'
 import type { ExportedFile } from '../ports/files'
 
-function removeRecordings(note: Note): Note {
+function setRecordings(note: Note, recordings: Recording[]): Note {
   return {
     ...note,
-    content: { ...note.content, recordings: [] },
-    unsavedContent: note.unsavedContent && { ...note.unsavedContent, recordings: [] },
+    content: { ...note.content, recordings },
+    unsavedContent: note.unsavedContent && { ...note.unsavedContent, recordings },
   }
 }
 
@@ -25,7 +26,7 @@ export function createBackup(
     classes,
     students,
     assignments,
-    notes: notes.map(removeRecordings),
+    notes: notes.map((note) => setRecordings(note, [])),
     phrases,
     settings,
   }
@@ -44,37 +45,40 @@ export async function createBackupFile(
   }
 }
 
-/** Replaces every record. The entitlement and unreadable values belong to the device and stay. */
-export function restoreBackup(notebook: Notebook, { createdAt, ...records }: Backup): Notebook {
-  const revokedStudentIds = new Set(
-    notebook.students.filter(({ share }) => share.isRevoked).map(({ id }) => id),
-  )
-  const revokedLinkTokens = new Set(
-    [...notebook.notes, ...records.notes].flatMap(({ share }) =>
-      share?.isRevoked ? share.token : [],
-    ),
-  )
-
-  // The record may have been published, updated or revoked since the backup was made.
-  const markUncertain = (share: Share): Share => ({
+/** The record may have been published, updated or revoked since the backup was made. */
+function markPossiblyOnline(share: Share): Share {
+  return {
     ...share,
     mayBeOnline: true,
     publication: share.publication && { ...share.publication, fingerprint: '' },
-  })
+  }
+}
 
+function restoreStudent(student: Student, current: Student | undefined): Student {
+  const isRevoked = student.share.isRevoked || (current?.share.isRevoked ?? false)
+  return { ...student, share: { ...markPossiblyOnline(student.share), isRevoked } }
+}
+
+/** The note keeps any recordings that it has on this device. */
+function restoreNote({ share, ...note }: Note, current: Note | undefined): Note {
+  const restored = setRecordings(note, current?.content.recordings ?? [])
+  const isRevokedOnDevice = current?.share?.isRevoked && current.share.token === share?.token
+  // A revoked link is dropped, so that sharing the note again cannot revive its old address.
+  if (!share || share.isRevoked || isRevokedOnDevice) return restored
+  return { ...restored, share: markPossiblyOnline(share) }
+}
+
+/** Replaces every record. The entitlement and unreadable values belong to the device and stay. */
+export function restoreBackup(notebook: Notebook, { createdAt, ...records }: Backup): Notebook {
+  const currentStudents = new Map(notebook.students.map((student) => [student.id, student]))
+  const currentNotes = new Map(notebook.notes.map((note) => [note.id, note]))
   return {
     ...notebook,
     ...records,
-    students: records.students.map((student) => {
-      const isRevoked = student.share.isRevoked || revokedStudentIds.has(student.id)
-      return { ...student, share: { ...markUncertain(student.share), isRevoked } }
-    }),
-    // A revoked link is dropped, so that sharing the note again cannot revive its old address.
-    notes: records.notes.map(({ share, ...note }) =>
-      share && !revokedLinkTokens.has(share.token)
-        ? { ...note, share: markUncertain(share) }
-        : note,
+    students: records.students.map((student) =>
+      restoreStudent(student, currentStudents.get(student.id)),
     ),
+    notes: records.notes.map((note) => restoreNote(note, currentNotes.get(note.id))),
     settings: { ...records.settings, hasCompletedOnboarding: true, lastBackupAt: createdAt },
     batch: undefined,
   }

@@ -32,7 +32,7 @@ export const restore = {
     'Recordings are not in a backup, nor are QR code resets and revokes made after its date. Nothing is published until you ask. Classes beyond your plan arrive read-only.',
   currentRecords: 'On this phone now',
   replaceWarning:
-    'Restoring deletes these and their recordings, and takes down anything shared that is not in the backup.',
+    'Restoring replaces these. Whatever is not in the backup is deleted with its recordings, and taken down if it was shared.',
   backUpFirst: 'Back these up first',
   confirm: 'Restore this backup',
   replace: 'Replace everything',

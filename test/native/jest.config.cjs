@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@gorhom',
   '@exodus',
   '@noble',

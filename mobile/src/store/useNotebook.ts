@@ -1,7 +1,22 @@
 import { NavigationContext } from '@react-navigation/native'
 import type { Notebook } from '@saywell/core/domain/notebook'
 import { use, useCallback, useSyncExternalStore } from 'react'
+import { createStore } from 'zustand'
 import { useApp } from './useApp'
+
+const pauseCount = createStore(() => 0)
+
+/** Re-renders subscribers once when `task` ends, instead of after each of its commits. */
+export async function runWithRenderingPaused<Result>(
+  task: () => Result | Promise<Result>,
+): Promise<Result> {
+  pauseCount.setState((count) => count + 1)
+  try {
+    return await task()
+  } finally {
+    pauseCount.setState((count) => count - 1)
+  }
+}
 
 /**
  * Re-renders when the selected value changes identity. A screen below the top of the stack waits
@@ -12,13 +27,16 @@ export function useNotebookSelector<Value>(selectValue: (notebook: Notebook) => 
   const navigation = use(NavigationContext)
   const subscribe = useCallback(
     (notify: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', notify)
-      const unsubscribe = notebookState.subscribe(() => {
-        if (!navigation || navigation.isFocused()) notify()
-      })
+      function notifyIfVisible() {
+        if (pauseCount.getState() === 0 && (navigation?.isFocused() ?? true)) notify()
+      }
+      const subscriptions = [
+        notebookState.subscribe(notifyIfVisible),
+        pauseCount.subscribe(notifyIfVisible),
+        navigation?.addListener('focus', notify),
+      ]
       return () => {
-        removeFocusListener?.()
-        unsubscribe()
+        for (const unsubscribe of subscriptions) unsubscribe?.()
       }
     },
     [navigation, notebookState],

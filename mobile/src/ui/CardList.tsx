@@ -1,19 +1,17 @@
-import { FlashList } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react'
-import { type ScrollViewProps, StyleSheet, View } from 'react-native'
+import type { ReactElement, ReactNode } from 'react'
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { CONTENT_COLUMN, SPACING } from '../app/theme'
 import { AfterFirstPaint } from './AfterFirstPaint'
 import { CardSegment } from './Card'
 import { SCROLL_END_PADDING } from './Screen'
 
-/** FlashList would otherwise scroll a newly inserted first row out of view. */
-const KEEP_SCROLL_OFFSET = { disabled: true }
-
 /** A footer of one row of buttons, plus a line of text. */
 const CARET_OFFSET = 120
+/** Rows stay mounted within this many screen heights. */
+const WINDOW_SIZE = 5
 
-function CaretScrollView(props: ScrollViewProps) {
+function renderCaretScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView {...props} bottomOffset={CARET_OFFSET} />
 }
 
@@ -39,31 +37,30 @@ export function CardList<Item>({
   hasTextInputs,
 }: CardListProps<Item>) {
   return (
-    <View style={styles.column}>
-      <AfterFirstPaint>
-        <FlashList
-          data={items}
-          keyExtractor={getKey}
-          renderItem={({ item, index }) => (
-            <CardSegment index={index} count={items.length}>
-              {renderItem(item)}
-            </CardSegment>
-          )}
-          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-          ListEmptyComponent={emptyState}
-          onEndReached={onEndReached}
-          renderScrollComponent={hasTextInputs ? CaretScrollView : undefined}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        />
-      </AfterFirstPaint>
-    </View>
+    <AfterFirstPaint>
+      <FlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <CardSegment index={index} count={items.length}>
+            {renderItem(item)}
+          </CardSegment>
+        )}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={emptyState}
+        onEndReached={onEndReached}
+        windowSize={WINDOW_SIZE}
+        renderScrollComponent={hasTextInputs ? renderCaretScrollView : undefined}
+        // Android would otherwise detach a focused input that the keyboard pushes out of view.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </AfterFirstPaint>
   )
 }
 
 const styles = StyleSheet.create({
-  column: { ...CONTENT_COLUMN, flex: 1 },
-  content: { padding: SPACING.lg, paddingBottom: SCROLL_END_PADDING },
+  content: { ...CONTENT_COLUMN, padding: SPACING.lg, paddingBottom: SCROLL_END_PADDING },
   header: { gap: SPACING.lg, paddingBottom: SPACING.sm },
 })

@@ -2,6 +2,7 @@ import { wording } from '@saywell/core/data/wording'
 import { listActiveClasses } from '@saywell/core/logic/queries'
 import { useNotebook } from '../../store/useNotebook'
 import { useNow } from '../../store/useNow'
+import { AfterFirstPaint } from '../../ui/AfterFirstPaint'
 import { RowCard } from '../../ui/Card'
 import { Group } from '../../ui/Group'
 import { TabScreen } from '../../ui/TabScreen'
@@ -40,13 +41,15 @@ export function DashboardScreen() {
       )}
       {classes.length > 0 && recentNotes.length === 0 && <NoNotesState />}
       {recentNotes.length > 0 && (
-        <Group label={wording.dashboard.recentNotes}>
-          <RowCard>
-            {recentNotes.map((note) => (
-              <NoteSummaryRow key={note.id} notebook={notebook} note={note} now={now} />
-            ))}
-          </RowCard>
-        </Group>
+        <AfterFirstPaint>
+          <Group label={wording.dashboard.recentNotes}>
+            <RowCard>
+              {recentNotes.map((note) => (
+                <NoteSummaryRow key={note.id} notebook={notebook} note={note} now={now} />
+              ))}
+            </RowCard>
+          </Group>
+        </AfterFirstPaint>
       )}
     </TabScreen>
   )

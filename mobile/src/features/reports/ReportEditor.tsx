@@ -70,9 +70,7 @@ export function ReportEditor({ header, options, drafts, onChangeOptions }: Repor
         items={comments}
         getKey={({ studentId }) => studentId}
         renderItem={({ studentId, ...comment }) => (
-          // Keyed, so that a recycled row cannot keep the focus and edit another student's comment.
           <ReportCommentField
-            key={studentId}
             {...comment}
             studentLabel={getStudentLabel(notebook, studentId)}
             characterLimit={options.characterLimit}

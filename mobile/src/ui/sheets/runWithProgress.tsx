@@ -2,6 +2,7 @@ import { delay, noop } from 'es-toolkit'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { createStore, type StoreApi, useStore } from 'zustand'
 import { CONTENT_COLUMN, SCRIM_COLOR, SPACING, useColors } from '../../app/theme'
+import { runWithRenderingPaused } from '../../store/useNotebook'
 import { Card } from '../Card'
 import { Column, Row } from '../layout'
 import { ProgressBar } from '../ProgressBar'
@@ -45,7 +46,7 @@ export async function runWithProgress<Result>(
     // Lets the dialog paint before `task` occupies the JavaScript thread.
     await new Promise(requestAnimationFrame)
     await delay(0)
-    return await task(progress.setState)
+    return await runWithRenderingPaused(() => task(progress.setState))
   } finally {
     closeDialog()
   }

@@ -1,25 +1,13 @@
-import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import type { Browser } from '@playwright/test'
-import { unescape } from 'es-toolkit'
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 import { POINTS_PER_MM } from '../../core/src/data/paper'
 import { IOS_FEATURE_QUERY, IOS_PRINT_SCALE } from '../../core/src/logic/documents/layout/cssUnits'
+import { collapseWhitespace } from '../../core/src/logic/normalizeText'
 import type { PrintableDocument } from '../../core/src/ports/files'
 
-// Reading a PDF requires Poppler's `pdftotext` and `pdftoppm` on PATH.
-
 const POINTS_PER_INCH = 72
-const WORD_ELEMENT = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)<\/word>/g
-
-/** Edges are in millimetres from the top left corner of the page. */
-export interface WordBox {
-  text: string
-  left: number
-  top: number
-  right: number
-  bottom: number
-}
+const SCAN_DPI = 150
 
 // Without `wasmBinary`, zxing-wasm downloads its module from a CDN.
 const wasmFile = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'))
@@ -44,35 +32,46 @@ export async function renderPdf(
   }
 }
 
-/** The text of each page in drawing order, with each run of whitespace as one space. */
-export function readPageTexts(pdf: Uint8Array): string[] {
-  const pages = runPoppler('pdftotext', ['-raw', '-', '-'], pdf).toString().split('\f')
-  return pages.slice(0, -1).map((text) => text.replace(/\s+/g, ' ').trim())
+async function mapPages(pdf, readPage) {
+  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs')
+  const document = await getDocument({ data: new Uint8Array(pdf) }).promise
+  const results = []
+  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
+    results.push(await readPage(await document.getPage(pageNumber), document))
+  }
+  await document.destroy()
+  return results
 }
 
-/** The words of each page. A box spans its font's height, which in CJK fonts far exceeds the ink. */
-export function readWordBoxes(pdf: Uint8Array): WordBox[][] {
-  const pages = runPoppler('pdftotext', ['-bbox', '-', '-'], pdf).toString().split('<page ')
-  return pages.slice(1).map((page) =>
-    Array.from(page.matchAll(WORD_ELEMENT), ([, left, top, right, bottom, text]) => ({
-      text: unescape(text),
-      left: Number(left) / POINTS_PER_MM,
-      top: Number(top) / POINTS_PER_MM,
-      right: Number(right) / POINTS_PER_MM,
-      bottom: Number(bottom) / POINTS_PER_MM,
-    })),
-  )
+/** The text of each page in drawing order, with each run of whitespace as one space. */
+export function readPageTexts(pdf) {
+  return mapPages(pdf, async (page) => {
+    const { items } = await page.getTextContent()
+    return collapseWhitespace(items.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join(''))
+  })
+}
+
+/** The text runs of each page. Edges are in millimetres from the top left corner of the page. */
+export function readTextBoxes(pdf) {
+  return mapPages(pdf, async (page) => {
+    const viewport = page.getViewport({ scale: 1 / POINTS_PER_MM })
+    return (await page.getTextContent()).items.map(({ str, transform, width, height }) => {
+      const [x, y] = transform.slice(4)
+      const [left, bottom] = viewport.convertToViewportPoint(x, y)
+      const [right, top] = viewport.convertToViewportPoint(x + width, y + height)
+      return { text: str, left, top, right, bottom }
+    })
+  })
 }
 
 /** The contents of the QR codes of each page, in reading order. */
-export async function decodePdfQrCodes(pdf: Uint8Array, { dpi = 150 } = {}): Promise<string[][]> {
-  const pageCount = readPageTexts(pdf).length
-  const pages: string[][] = []
-  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
-    const options = ['-png', '-gray', '-singlefile', '-r', `${dpi}`, '-f', `${pageNumber}`, '-']
-    pages.push(await decodePngQrCodes(runPoppler('pdftoppm', options, pdf)))
-  }
-  return pages
+export function decodePdfQrCodes(pdf) {
+  return mapPages(pdf, async (page, document) => {
+    const viewport = page.getViewport({ scale: SCAN_DPI / POINTS_PER_INCH })
+    const { canvas } = document.canvasFactory.create(viewport.width, viewport.height)
+    await page.render({ canvas, viewport }).promise
+    return decodePngQrCodes(canvas.toBuffer('image/png'))
+  })
 }
 
 /** The contents of the QR codes in `png`, in reading order. */
@@ -85,8 +84,4 @@ export async function decodePngQrCodes(png: Uint8Array): Promise<string[]> {
       return isSameRow ? first.topLeft.x - second.topLeft.x : verticalOffset
     })
     .map(({ text }) => text)
-}
-
-function runPoppler(command: string, options: string[], pdf: Uint8Array): Buffer {
-  return execFileSync(command, options, { input: pdf, maxBuffer: Infinity })
 }

@@ -11,7 +11,7 @@ export const privacy = {
     },
     {
       heading: 'What the server holds',
-      text: "Google Firebase holds the encrypted records, your Google account's name, email address and picture, and when your subscription ends. Delete account removes them.",
+      text: 'Google Firebase holds the encrypted records, your Google identity and email address, and when your subscription ends. Delete account removes them.',
     },
     {
       heading: 'Phone backups',

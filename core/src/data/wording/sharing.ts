@@ -13,6 +13,7 @@ export const sharing = {
   possiblyOnline: 'A copy may be online. Revoke it to be sure.',
   publish: 'Publish profile',
   update: 'Update profile',
+  republish: 'Publish again',
   published: 'Profile published',
   preview: 'Preview',
   previewHint: 'What the family will read',

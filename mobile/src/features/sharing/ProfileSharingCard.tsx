@@ -3,6 +3,7 @@ import type { Student } from '@saywell/core/domain/student'
 import { formatFullName } from '@saywell/core/logic/names'
 import { formatShareLink } from '@saywell/core/logic/sharing/link'
 import { getProfileStatus } from '@saywell/core/logic/sharing/status'
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { openActionMenu } from '../../app/openActionMenu'
@@ -36,6 +37,11 @@ export function ProfileSharingCard({ student }: { student: Student }) {
   const openMoreOptions = () =>
     openActionMenu(text.title, [
       ...listLinkMenuItems(link, exporter),
+      status === 'shared' && {
+        icon: CloudUpload,
+        title: text.republish,
+        action: publishAction.run,
+      },
       { icon: RotateCcw, title: text.reset, isDestructive: true, action: resetAction.run },
     ])
 

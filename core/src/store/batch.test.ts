@@ -44,6 +44,7 @@ it('counts saved and skipped steps', async () => {
 it('advances one step when a step is saved twice', async () => {
   const context = await createCoreContext(buildBatchNotebook([buildStepDraft('ann')]))
   await Promise.all([saveBatchStep(context, 'ann-note'), saveBatchStep(context, 'ann-note')])
+  await context.store.flush()
   expect((await loadNotebook(context.storage)).batch.stepIndex).toBe(1)
 })
 

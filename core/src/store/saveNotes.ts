@@ -1,6 +1,5 @@
-import { identity } from 'es-toolkit'
 import type { AudioStore } from '../ports/files'
-import type { NotebookChange, NotebookStore } from '../ports/notebookStore'
+import type { NotebookStore } from '../ports/notebookStore'
 import type { Runtime } from '../ports/runtime'
 import { commitWithAudioCleanup } from './audioCleanup'
 import { advanceBatch } from './batch'
@@ -19,28 +18,23 @@ interface SaveContext {
   structurer: Structurer
 }
 
-/** Makes all of `noteIds` final in one commit, together with `followingChange`. */
-export function saveFinalNotes(
-  context: SaveContext,
-  noteIds: readonly string[],
-  followingChange: NotebookChange = identity,
-): Promise<void> {
+/** Makes all of `noteIds` final in one commit. */
+export function saveFinalNotes(context: SaveContext, noteIds: readonly string[]): Promise<void> {
   for (const noteId of noteIds) context.structurer.cancelStructuring(noteId)
   const now = context.runtime.getTime()
   return commitWithAudioCleanup(context, (notebook) => {
     for (const noteId of noteIds) {
       notebook = distributeGroupNote(finalizeNote(notebook, noteId, now), noteId)
     }
-    return followingChange(notebook)
+    return notebook
   })
 }
 
 /** "Save & next". A note that is still being transcribed stays a draft, for the closing review. */
 export async function saveBatchStep(context: SaveContext, noteId: string): Promise<void> {
   await context.recorder.stopRecording()
-  if (context.dictation.isTranscribing(noteId)) {
-    await context.store.commit((notebook) => advanceBatch(notebook, noteId, { isDeferred: true }))
-  } else {
-    await saveFinalNotes(context, [noteId], (notebook) => advanceBatch(notebook, noteId))
-  }
+  const isDeferred = context.dictation.isTranscribing(noteId)
+  if (!isDeferred) await saveFinalNotes(context, [noteId])
+  // If the app is killed before this is saved, the batch resumes on the note that was just saved.
+  context.store.update((notebook) => advanceBatch(notebook, noteId, { isDeferred }))
 }

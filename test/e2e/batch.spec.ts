@@ -72,6 +72,12 @@ test.describe('a batch of three', () => {
     await expect(app.getText('2 saved, 1 skipped')).toBeVisible()
   })
 
+  test('it can be finished early', async ({ app }) => {
+    await app.press('Finish batch', 'Done')
+    await expect(app.getHeading('Dashboard')).toBeVisible()
+    await expect(app.getButton('Resume')).toHaveCount(0)
+  })
+
   test('it resumes with its draft after a restart', async ({ app, page }) => {
     await app.press('Skip')
     await app.getField('Transcript').fill('Half a thought')

@@ -113,6 +113,7 @@ export const batch = {
   replacesUnfinished: 'This replaces your unfinished batch. Its notes and drafts are kept.',
   saveAndNext: 'Save & next',
   previous: 'Previous',
+  finish: 'Finish batch',
   resume: 'Resume',
   summaryTitle: 'Batch finished',
   review: 'Drafts to review',

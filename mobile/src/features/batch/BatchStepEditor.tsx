@@ -4,6 +4,7 @@ import { formatBatchProgress } from '@saywell/core/logic/batchSummary'
 import { findById } from '@saywell/core/logic/records'
 import { advanceBatch, setBatchStepIndex } from '@saywell/core/store/batch'
 import { saveBatchStep } from '@saywell/core/store/saveNotes'
+import CheckCheck from 'lucide-react-native/icons/check-check'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { useAction } from '../../app/useAction'
 import { useApp } from '../../store/useApp'
@@ -57,18 +58,27 @@ export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep
   )
   const menuAction = useNoteMenuAction(editor)
   const progressLabel = formatBatchProgress(batch)
-  const goToPreviousStep = () =>
-    app.store.update((notebook) => setBatchStepIndex(notebook, stepIndex - 1))
+  const goToStep = (index: number) =>
+    app.store.update((notebook) => setBatchStepIndex(notebook, index))
+  const finishAction = {
+    icon: CheckCheck,
+    label: wording.batch.finish,
+    onPress: () => goToStep(batch.steps.length),
+  }
 
   return (
     <NoteEditor
       editor={editor}
       subtitle={subtitle}
-      actions={editor.isStored ? [menuAction] : []}
+      actions={editor.isStored ? [menuAction, finishAction] : [finishAction]}
       toolbar={
         <Row gap="md">
           {stepIndex > 0 && (
-            <Chip icon={ChevronLeft} label={wording.batch.previous} onPress={goToPreviousStep} />
+            <Chip
+              icon={ChevronLeft}
+              label={wording.batch.previous}
+              onPress={() => goToStep(stepIndex - 1)}
+            />
           )}
           <Column isFlexible>
             <ProgressBar label={progressLabel} value={stepIndex + 1} max={batch.steps.length} />

@@ -38,6 +38,14 @@ test.describe('with a scripted recognizer', () => {
     await expect(app.getButton('Play recording 1')).toBeVisible()
   })
 
+  test('the level meter responds to speech', async ({ app }) => {
+    await app.getButton('Record').press('Enter')
+    await expect(app.getControl('progressbar', 'Microphone level')).toHaveAttribute(
+      'aria-valuenow',
+      /^[3-9]\d$/,
+    )
+  })
+
   test('a second take adds to the transcript and keeps the first recording', async ({ app }) => {
     await app.holdRecordButton()
     await transcriber.finish('Reading is strong.')

@@ -7,7 +7,7 @@ import { buildNote, buildNotebook, PRO_ENTITLEMENT } from './records'
 import { createFakeRuntime } from './runtime'
 
 /** An in-memory Cloud with the ownership rule of Firestore, and faults on request. */
-export function createFakeCloud() {
+function createFakeCloud() {
   const records = new Map()
   const listeners = new Set()
   const interceptors = new Map()

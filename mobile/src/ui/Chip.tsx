@@ -46,7 +46,7 @@ export function Chip({
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

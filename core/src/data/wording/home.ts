@@ -44,7 +44,6 @@ export const search = {
   allAssignments: 'All assignments',
   status: 'Status',
   anyStatus: 'Draft and final',
-  searching: 'Searching',
   noResultsTitle: 'No notes match',
   noResultsHint: 'Try other words, or clear the filters.',
   clear: 'Clear search',

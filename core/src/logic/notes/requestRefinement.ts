@@ -3,7 +3,7 @@ import * as z from 'zod'
 import { hasFeedback, mapSections, type Sections } from '../../domain/sections'
 import type { RefineRequest, Refiner } from '../../ports/refiner'
 
-export const REFINER_TIMEOUT_MS = 20_000
+const REFINER_TIMEOUT_MS = 20_000
 
 const refinedSectionsSchema = z.object(mapSections(() => z.string().trim())).refine(hasFeedback)
 

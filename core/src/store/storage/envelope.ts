@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit'
 import * as z from 'zod'
 import { NewerFormatError } from '../../domain/errors'
 
-export const NOTEBOOK_FORMAT_VERSION = 1
+const NOTEBOOK_FORMAT_VERSION = 1
 
 const versionSchema = z.object({ version: z.int() })
 const envelopeSchema = z.object({

@@ -45,8 +45,9 @@ export function trimSharedRecords<Item>(
   while (
     prefixCount + suffixCount < maxCount &&
     left.at(-1 - suffixCount) === right.at(-1 - suffixCount)
-  )
+  ) {
     suffixCount++
+  }
   return [
     left.slice(prefixCount, left.length - suffixCount),
     right.slice(prefixCount, right.length - suffixCount),

@@ -1,8 +1,8 @@
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
-import { findMissingEmulatorTool, startEmulators } from './emulators.mts'
-import { spawnExpo } from './expo.mts'
-import { copySpeechAssets } from './speechAssets.mts'
+import { findMissingEmulatorTool, startEmulators } from './emulators.mjs'
+import { spawnExpo } from './expo.mjs'
+import { copySpeechAssets } from './speechAssets.mjs'
 
 const PORT = '8081'
 const EMULATOR_DATA_DIRECTORY = fileURLToPath(

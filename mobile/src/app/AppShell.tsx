@@ -2,6 +2,7 @@ import { wording } from '@saywell/core/data/wording'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { useApp } from '../store/useApp'
+import { DoubleTapGuard } from '../ui/DoubleTapGuard'
 import { EmptyState } from '../ui/EmptyState'
 import { dismissAllSheets, SheetHost } from '../ui/sheets/SheetHost'
 import { LaunchScreen } from './LaunchScreen'
@@ -37,6 +38,7 @@ export function AppShell() {
       <SheetHost>
         <StackNavigator />
       </SheetHost>
+      <DoubleTapGuard />
     </ErrorBoundary>
   )
 }

@@ -13,7 +13,7 @@ export function confirmDiscard(message = wording.common.discardMessage): Promise
   })
 }
 
-/** Asks before the screen closes with unsaved input. Call the result to let it close unasked. */
+/** Confirms before the screen closes with unsaved input. Call the result to skip the confirmation. */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation()
   const isClosingAllowed = useRef(false)

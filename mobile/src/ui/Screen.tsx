@@ -28,7 +28,7 @@ export interface ScreenProps extends Omit<HeaderProps, 'backAction'> {
   isScrollable?: boolean
   /** The content scrolls back to the top whenever this changes. */
   scrollResetKey?: string
-  /** Pinned under the thumb and above the keyboard. */
+  /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode
   floatingButton?: ReactNode
 }

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { MIN_TOUCH_SIZE } from '../app/theme'
+import { blockSecondTap } from './DoubleTapGuard'
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Read by screen readers. */
@@ -14,12 +15,16 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: labelled, at least 44 points, and dimmed while pressed. */
-export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
+export function Touchable({ label, role = 'button', style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       {...props}
       role={role}
       aria-label={label}
+      onPress={(event) => {
+        blockSecondTap(event)
+        onPress?.(event)
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -47,7 +47,7 @@ export const getControl = (label) =>
 
 export async function pressControls(...labels) {
   for (const label of labels) {
-    fireEvent.press(getControl(label))
+    fireEvent.press(getControl(label), { nativeEvent: { pageY: 100 } })
     await advanceTime()
   }
 }

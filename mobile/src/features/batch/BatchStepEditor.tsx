@@ -14,19 +14,16 @@ import { Chip } from '../../ui/Chip'
 import { Column, Row } from '../../ui/layout'
 import { ProgressBar } from '../../ui/ProgressBar'
 import { Text } from '../../ui/Text'
-import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard'
 import { NoteEditor } from '../editor/NoteEditor'
 import { useNoteEditor } from '../editor/useNoteEditor'
 import { useNoteMenuAction } from '../editor/useNoteMenuAction'
 
 function SkipButton({ step }: { step: BatchStep }) {
   const { store } = useApp()
-  const isGuarded = useDoubleTapGuard()
   return (
     <Button
       variant="secondary"
       label={wording.common.skip}
-      isDisabled={isGuarded}
       onPress={() => store.update((notebook) => advanceBatch(notebook, step.noteId, step))}
       isFlexible
     />
@@ -88,8 +85,14 @@ export function BatchStepEditor({ batch, step }: { batch: Batch; step: BatchStep
           </Text>
         </Row>
       }
-      secondaryButton={<SkipButton key={step.noteId} step={step} />}
-      primaryButton={<SaveButton noteId={step.noteId} isDisabled={!editor.isStored} />}
+      secondaryButton={<SkipButton key={`skip-${step.noteId}`} step={step} />}
+      primaryButton={
+        <SaveButton
+          key={`save-${step.noteId}`}
+          noteId={step.noteId}
+          isDisabled={!editor.isStored}
+        />
+      }
     />
   )
 }

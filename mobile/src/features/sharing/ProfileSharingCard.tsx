@@ -3,7 +3,6 @@ import type { Student } from '@saywell/core/domain/student'
 import { formatFullName } from '@saywell/core/logic/names'
 import { formatShareLink } from '@saywell/core/logic/sharing/link'
 import { getProfileStatus } from '@saywell/core/logic/sharing/status'
-import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { openActionMenu } from '../../app/openActionMenu'
@@ -24,6 +23,7 @@ import { STATUS_BADGES } from './statusBadges'
 import { useProfileSharing } from './useProfileSharing'
 
 const text = wording.sharing
+const PUBLISH_LABELS = { notShared: text.publish, needsUpdate: text.update, shared: text.republish }
 
 export function ProfileSharingCard({ student }: { student: Student }) {
   const navigation = useStackNavigation()
@@ -37,11 +37,6 @@ export function ProfileSharingCard({ student }: { student: Student }) {
   const openMoreOptions = () =>
     openActionMenu(text.title, [
       ...listLinkMenuItems(link, exporter),
-      status === 'shared' && {
-        icon: CloudUpload,
-        title: text.republish,
-        action: publishAction.run,
-      },
       { icon: RotateCcw, title: text.reset, isDestructive: true, action: resetAction.run },
     ])
 
@@ -68,14 +63,13 @@ export function ProfileSharingCard({ student }: { student: Student }) {
           <QrCode link={link} label={text.formatQrCode(formatFullName(student))} />
         </Row>
         <Row>
-          {status !== 'shared' && (
-            <Button
-              label={status === 'notShared' ? text.publish : text.update}
-              isBusy={publishAction.isRunning}
-              onPress={publishAction.run}
-              isFlexible
-            />
-          )}
+          <Button
+            variant={status === 'shared' ? 'secondary' : 'primary'}
+            label={PUBLISH_LABELS[status]}
+            isBusy={publishAction.isRunning}
+            onPress={publishAction.run}
+            isFlexible
+          />
           {mayBeOnline && (
             <Button
               variant="secondary"

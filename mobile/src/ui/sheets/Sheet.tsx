@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CONTENT_COLUMN, createStyles, RADIUS, SCRIM_COLOR, SPACING } from '../../app/theme'
 import { Button } from '../Button'
 import { Text } from '../Text'
-import { useDoubleTapGuard } from '../useDoubleTapGuard'
 import { useHardwareBack } from './useHardwareBack'
 
 interface SheetProps {
@@ -35,7 +34,6 @@ export function Sheet({
 }: SheetProps) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const isGuarded = useDoubleTapGuard()
   const dismiss = () => onDismiss()
   useHardwareBack(onDismiss)
 
@@ -76,7 +74,6 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-      {isGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </KeyboardAvoidingView>
   )
 }

@@ -45,7 +45,7 @@ test.describe('a batch of three', () => {
     ])
   })
 
-  test('a slow transcript lands on the student it was recorded for', async ({ app }) => {
+  test('a slow transcript is saved to the student it was recorded for', async ({ app }) => {
     await app.holdRecordButton()
     await app.press('Save & next')
     await expect(app.getHeading('Leo Bennett')).toBeVisible()
@@ -70,6 +70,25 @@ test.describe('a batch of three', () => {
     await expect(app.getText('Spelling is excellent.')).toBeVisible()
     await app.press('Make 2 drafts final')
     await expect(app.getText('2 saved, 1 skipped')).toBeVisible()
+  })
+
+  test('the review shows a failed transcription and can retry it', async ({ app }) => {
+    await app.getField('Strengths').fill('Neat work.')
+    await app.holdRecordButton()
+    await app.press('Save & next')
+    await expect(app.getText('2 of 3')).toBeVisible()
+    await app.press('Finish batch')
+    await transcriber.fail()
+    await expect(app.getButton('Try again')).toBeVisible()
+    await expect(app.getButton('Make 1 draft final')).toHaveCount(0)
+  })
+
+  test('the review includes an unsaved correction to an earlier note', async ({ app }) => {
+    await app.structureText(TRANSCRIPT)
+    await app.press('Save & next', 'Previous')
+    await app.getField('Strengths').fill('A correction.')
+    await app.press('Finish batch')
+    await expect(app.getText('A correction.')).toBeVisible()
   })
 
   test('it can be finished early', async ({ app }) => {

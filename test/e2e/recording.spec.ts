@@ -72,9 +72,11 @@ test.describe('with a scripted recognizer', () => {
     expect(await app.countAudioFiles()).toBe(1)
   })
 
-  test('removing a recording deletes its file', async ({ app }) => {
+  test('removing the recording of a final note deletes its file at once', async ({ app }) => {
     await app.holdRecordButton()
-    await app.press('Remove recording 1', 'Remove recording')
+    await transcriber.finish('Reading is strong.')
+    await expect(app.getText('Template')).toBeVisible()
+    await app.press('Save final', 'Maya Okafor', 'Remove recording 1', 'Remove recording')
     await expect.poll(() => app.countAudioFiles()).toBe(0)
   })
 

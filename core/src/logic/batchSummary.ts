@@ -8,7 +8,7 @@ import { findById } from './records'
 export interface BatchSummary {
   savedCount: number
   skippedStudentIds: string[]
-  /** Drafts that were still being processed when the teacher moved on. */
+  /** Drafts that were still being processed when the teacher moved on, and unsaved edits. */
   reviewNotes: Note[]
 }
 
@@ -16,7 +16,7 @@ export function summarizeBatch(notebook: Notebook, batch: Batch): BatchSummary {
   const summary: BatchSummary = { savedCount: 0, skippedStudentIds: [], reviewNotes: [] }
   for (const step of batch.steps) {
     const note = findById(listNotes(notebook, step.studentId), step.noteId)
-    if (step.isDeferred && note && (note.status === 'draft' || note.unsavedContent)) {
+    if (note?.unsavedContent || (step.isDeferred && note?.status === 'draft')) {
       summary.reviewNotes.push(note)
     } else if (note?.status === 'final') summary.savedCount += 1
     else summary.skippedStudentIds.push(step.studentId)

@@ -2,7 +2,12 @@ import { EmptyFeedbackError } from '../domain/errors'
 import type { Note, NoteContent } from '../domain/note'
 import type { Notebook } from '../domain/notebook'
 import { hasFeedback, mapSections } from '../domain/sections'
-import { getWorkingContent, isBlankContent, isSameContent } from '../logic/notes/content'
+import {
+  getWorkingContent,
+  isBlankContent,
+  removeRecording,
+  isSameContent,
+} from '../logic/notes/content'
 import { type ClosingOptions, mergeTranscriptChanges } from '../logic/notes/template'
 import { assertStudentEditable } from '../logic/plan'
 import { findById, getById, removeById, updateById } from '../logic/records'
@@ -83,6 +88,15 @@ export function finalizeNote(notebook: Notebook, noteId: string, now: number): N
     content,
     unsavedContent: undefined,
     updatedAt: now,
+  })
+}
+
+/** Takes effect at once, also on a final note. */
+export function deleteRecording(notebook: Notebook, noteId: string, fileName: string): Notebook {
+  const { content, unsavedContent } = getById(notebook.notes, noteId)
+  return patchNote(notebook, noteId, {
+    content: removeRecording(content, fileName),
+    unsavedContent: unsavedContent && removeRecording(unsavedContent, fileName),
   })
 }
 

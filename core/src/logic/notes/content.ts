@@ -1,6 +1,6 @@
 import { isEqual, pickBy } from 'es-toolkit'
 import type { Note, NoteContent, Recording } from '../../domain/note'
-import { SECTION_KEYS, type SectionKey } from '../../domain/sections'
+import { hasFeedback, SECTION_KEYS, type SectionKey } from '../../domain/sections'
 import { splitSentences } from '../structuring/splitSentences'
 import { appendSentence, removeSentence } from './sentences'
 
@@ -19,6 +19,13 @@ export function isSameContent(left: NoteContent, right: NoteContent): boolean {
   const isCompared = (value: unknown, key: keyof NoteContent) =>
     value !== undefined && key !== 'hasManualEdits'
   return isEqual(pickBy(left, isCompared), pickBy(right, isCompared))
+}
+
+/** Whether a bulk save may make the note final: it has feedback, and no take's text is missing. */
+export function isReadyToFinalize({ sections, recordings }: NoteContent): boolean {
+  return (
+    hasFeedback(sections) && recordings.every(({ transcription }) => transcription !== 'failed')
+  )
 }
 
 export function setTranscript(content: NoteContent, transcript: string): NoteContent {

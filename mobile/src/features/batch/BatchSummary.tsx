@@ -1,8 +1,7 @@
 import { wording } from '@saywell/core/data/wording'
 import type { Batch } from '@saywell/core/domain/batch'
-import { hasFeedback } from '@saywell/core/domain/sections'
 import { summarizeBatch } from '@saywell/core/logic/batchSummary'
-import { getWorkingContent } from '@saywell/core/logic/notes/content'
+import { getWorkingContent, isReadyToFinalize } from '@saywell/core/logic/notes/content'
 import { findById } from '@saywell/core/logic/records'
 import { getStudentLabel } from '@saywell/core/logic/studentLabels'
 import { endBatch, setBatchStepIndex } from '@saywell/core/store/batch'
@@ -21,7 +20,6 @@ import { Group } from '../../ui/Group'
 import { Row } from '../../ui/layout'
 import { ListRow } from '../../ui/ListRow'
 import { Screen } from '../../ui/Screen'
-import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard'
 import { DraftReviewCard } from './DraftReviewCard'
 
 const text = wording.batch
@@ -30,12 +28,11 @@ export function BatchSummary({ batch }: { batch: Batch }) {
   const app = useApp()
   const navigation = useStackNavigation()
   const notebook = useNotebook()
-  const isGuarded = useDoubleTapGuard()
   const { jobs } = useStore(app.dictationState)
   const { savedCount, skippedStudentIds, reviewNotes } = summarizeBatch(notebook, batch)
   const findJob = (noteId: string) => jobs.find((job) => job.noteId === noteId)
   const readyNoteIds = reviewNotes
-    .filter((note) => !findJob(note.id) && hasFeedback(getWorkingContent(note).sections))
+    .filter((note) => !findJob(note.id) && isReadyToFinalize(getWorkingContent(note)))
     .map(({ id }) => id)
 
   const goToStep = (stepIndex: number) =>
@@ -56,14 +53,12 @@ export function BatchSummary({ batch }: { batch: Batch }) {
           <Button
             variant={reviewNotes.length > 0 ? 'secondary' : 'primary'}
             label={wording.common.done}
-            isDisabled={isGuarded}
             onPress={finishBatch}
             isFlexible
           />
           {readyNoteIds.length > 0 && (
             <Button
               label={text.formatFinalize(readyNoteIds.length)}
-              isDisabled={isGuarded}
               onPress={finalizeAction.run}
               isFlexible
             />

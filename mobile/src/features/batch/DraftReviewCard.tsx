@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout'
 import { ProgressBar } from '../../ui/ProgressBar'
 import { Text } from '../../ui/Text'
 import { SectionList } from '../notes/SectionList'
+import { TranscriptionNotice } from '../recording/TranscriptionNotice'
 
 interface DraftReviewCardProps {
   note: Note
@@ -20,7 +21,7 @@ interface DraftReviewCardProps {
 
 export function DraftReviewCard({ note, studentLabel, progress }: DraftReviewCardProps) {
   const navigation = useStackNavigation()
-  const { sections } = getWorkingContent(note)
+  const { sections, recordings } = getWorkingContent(note)
   const isTranscribing = progress !== undefined
   return (
     <Card>
@@ -46,6 +47,9 @@ export function DraftReviewCard({ note, studentLabel, progress }: DraftReviewCar
           {isTranscribing ? wording.recording.transcribing : wording.batch.needsText}
         </Text>
       )}
+      {recordings.map((recording) => (
+        <TranscriptionNotice key={recording.fileName} noteId={note.id} recording={recording} />
+      ))}
     </Card>
   )
 }

@@ -1,9 +1,8 @@
 import { wording } from '@saywell/core/data/wording'
 import type { Recording } from '@saywell/core/domain/note'
 import { formatDuration } from '@saywell/core/logic/dates'
-import { removeRecording } from '@saywell/core/logic/notes/content'
 import { commitWithAudioCleanup } from '@saywell/core/store/audioCleanup'
-import { editNoteContent } from '@saywell/core/store/notes'
+import { deleteRecording } from '@saywell/core/store/notes'
 import Trash from 'lucide-react-native/icons/trash'
 import { memo } from 'react'
 import { View } from 'react-native'
@@ -11,13 +10,13 @@ import { useStore } from 'zustand'
 import { createStyles, RADIUS, SPACING } from '../../app/theme'
 import { useAction } from '../../app/useAction'
 import { useApp } from '../../store/useApp'
-import { Banner } from '../../ui/Banner'
 import { IconButton } from '../../ui/IconButton'
 import { Column, Row } from '../../ui/layout'
 import { ProgressBar } from '../../ui/ProgressBar'
 import { confirmDestructiveAction } from '../../ui/sheets/requestConfirmation'
 import { Text } from '../../ui/Text'
 import { PlaybackButton } from './PlaybackButton'
+import { TranscriptionNotice } from './TranscriptionNotice'
 
 const text = wording.recording
 
@@ -41,17 +40,10 @@ export const RecordingRow = memo(function RecordingRow({
     app.dictationState,
     ({ jobs }) => jobs.find((job) => job.fileName === fileName)?.progress ?? 0,
   )
-  const retryAction = {
-    label: wording.common.retry,
-    onPress: () => void app.dictation.transcribeRecording(noteId, fileName),
-  }
 
   const removeAction = useAction(async () => {
     if (!(await confirmDestructiveAction(text.remove, text.removeWarning))) return
-    const now = app.runtime.getTime()
-    await commitWithAudioCleanup(app, (notebook) =>
-      editNoteContent(notebook, noteId, (content) => removeRecording(content, fileName), now),
-    )
+    await commitWithAudioCleanup(app, (notebook) => deleteRecording(notebook, noteId, fileName))
   })
 
   return (
@@ -75,9 +67,7 @@ export const RecordingRow = memo(function RecordingRow({
           </Text>
         </View>
       )}
-      {transcription !== 'pending' && transcription !== 'done' && !isReadOnly && (
-        <Banner message={text.outcomes[transcription]} action={app.transcriber && retryAction} />
-      )}
+      {!isReadOnly && <TranscriptionNotice noteId={noteId} recording={recording} />}
     </View>
   )
 })

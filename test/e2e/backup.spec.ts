@@ -8,7 +8,7 @@ async function createBackup(app) {
   await app.press('Settings', 'Back up')
   const recoveryCode = await app.readRecoveryCode()
   const file = await app.downloadFile('Save backup file')
-  await app.press('Back', 'Back')
+  await app.press('It is saved', 'Back', 'Back')
   return { file, recoveryCode }
 }
 
@@ -97,7 +97,7 @@ test('replacing existing records needs a typed confirmation', async ({ app }) =>
   await expect(app.getButton('Maya Okafor')).toContainText('Reading is strong.')
 })
 
-test('the Dashboard reminder goes away after a backup', async ({ app }) => {
+test('the Dashboard reminder is hidden after a backup', async ({ app }) => {
   await expect(app.getButton('Back up')).toBeVisible()
   await createBackup(app)
   await expect(app.getButton('Back up')).toHaveCount(0)

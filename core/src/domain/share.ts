@@ -15,6 +15,8 @@ export const shareSchema = z.object({
   mayBeOnline: z.boolean(),
   /** The account that made the upload. */
   ownerUid: z.string().optional(),
+  /** When the teacher last replaced the credentials. A restore keeps the later ones. */
+  resetAt: timestampSchema.optional(),
   /** Excludes the record from bulk publishing. */
   isRevoked: z.boolean(),
 })

@@ -43,6 +43,29 @@ describe('restoreBackup', () => {
     expect(restoreOnto(current, current).notes[0].content.recordings).toEqual(recordings)
   })
 
+  it('keeps a code that was reset on the device after the backup', () => {
+    const share = { ...createShare(createFakeRuntime('reset')), resetAt: NOW }
+    const restored = restoreOnto(
+      buildNotebook({ students: [buildStudent({ share })] }),
+      buildNotebook(),
+    )
+    expect(restored.students[0].share.token).toBe(share.token)
+  })
+
+  it('does not show a profile that was revoked on the device as published', () => {
+    const buildWithShare = (share) => buildNotebook({ students: [buildStudent({ share })] })
+    const current = buildWithShare({ ...publishedShare, publication: undefined, isRevoked: true })
+    expect(
+      restoreOnto(current, buildWithShare(publishedShare)).students[0].share.publication,
+    ).toBeUndefined()
+  })
+
+  it('keeps the recovery code of a device that has made backups', () => {
+    const current = buildNotebook({ settings: { recoveryCode: 'DEVICE', lastBackupAt: NOW } })
+    const restored = restoreOnto(current, buildNotebook({ settings: { recoveryCode: 'FILE' } }))
+    expect(restored.settings.recoveryCode).toBe('DEVICE')
+  })
+
   it('keeps the entitlement and the unreadable values of the device', () => {
     const deviceState = { entitlement: PRO_ENTITLEMENT, unreadableValues: [{ id: 'value-1' }] }
     expect(restoreOnto(buildNotebook(deviceState), buildNotebook())).toMatchObject(deviceState)

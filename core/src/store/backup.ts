@@ -2,6 +2,7 @@ import { wording } from '../data/wording'
 import type { Backup } from '../domain/backup'
 import type { Note, Recording } from '../domain/note'
 import type { Notebook } from '../domain/notebook'
+import type { Settings } from '../domain/settings'
 import type { Share } from '../domain/share'
 import type { Student } from '../domain/student'
 import { encryptBackup } from '../logic/backup/backupFile'
@@ -54,32 +55,41 @@ function markPossiblyOnline(share: Share): Share {
   }
 }
 
-function restoreStudent(student: Student, current: Student | undefined): Student {
-  const isRevoked = student.share.isRevoked || (current?.share.isRevoked ?? false)
-  return { ...student, share: { ...markPossiblyOnline(student.share), isRevoked } }
+/** A reset or revoke that this device knows of is never undone. */
+function restoreStudent(student: Student, currentShare: Share | undefined): Student {
+  const isResetOnDevice = currentShare && (currentShare.resetAt ?? 0) > (student.share.resetAt ?? 0)
+  const share = markPossiblyOnline(isResetOnDevice ? currentShare : student.share)
+  if (!currentShare?.isRevoked) return { ...student, share }
+  return { ...student, share: { ...share, isRevoked: true, publication: undefined } }
+}
+
+/** A device that has made backups keeps its recovery code, so that those files can still be opened. */
+function restoreSettings(settings: Settings, current: Settings, lastBackupAt: number): Settings {
+  const { recoveryCode } = current.lastBackupAt === undefined ? settings : current
+  return { ...settings, recoveryCode, lastBackupAt, hasCompletedOnboarding: true }
 }
 
 /** The note keeps any recordings that it has on this device. */
 function restoreNote({ share, ...note }: Note, current: Note | undefined): Note {
   const restored = setRecordings(note, current?.content.recordings ?? [])
   const isRevokedOnDevice = current?.share?.isRevoked && current.share.token === share?.token
-  // A revoked link is dropped, so that sharing the note again cannot revive its old address.
+  // A revoked link is dropped, so that sharing the note again cannot reuse its token.
   if (!share || share.isRevoked || isRevokedOnDevice) return restored
   return { ...restored, share: markPossiblyOnline(share) }
 }
 
 /** Replaces every record. The entitlement and unreadable values belong to the device and stay. */
 export function restoreBackup(notebook: Notebook, { createdAt, ...records }: Backup): Notebook {
-  const currentStudents = new Map(notebook.students.map((student) => [student.id, student]))
+  const currentShares = new Map(notebook.students.map(({ id, share }) => [id, share]))
   const currentNotes = new Map(notebook.notes.map((note) => [note.id, note]))
   return {
     ...notebook,
     ...records,
     students: records.students.map((student) =>
-      restoreStudent(student, currentStudents.get(student.id)),
+      restoreStudent(student, currentShares.get(student.id)),
     ),
     notes: records.notes.map((note) => restoreNote(note, currentNotes.get(note.id))),
-    settings: { ...records.settings, hasCompletedOnboarding: true, lastBackupAt: createdAt },
+    settings: restoreSettings(records.settings, notebook.settings, createdAt),
     batch: undefined,
   }
 }

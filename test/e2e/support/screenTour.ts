@@ -132,7 +132,7 @@ export const SCREEN_TOURS = {
     await visit('backup', 'Back up')
     const recoveryCode = await app.readRecoveryCode()
     const backupFile = await app.downloadFile('Save backup file')
-    await visit('restore', 'Back', 'Restore')
+    await visit('restore', 'It is saved', 'Back', 'Restore')
     await app.chooseFile(backupFile)
     await app.getField('Recovery code').fill(recoveryCode)
     await visit('restore code')

@@ -9,10 +9,16 @@ export const backup = {
     'One encrypted file holds your classes, notes and the keys to every QR code. Recordings and your subscription are not in it.',
   recoveryCode: 'Recovery code',
   recoveryCodeHint:
-    "Keep this somewhere other than this phone. Your backups open only with it, and it can't be recovered.",
+    "Keep this somewhere other than this phone. Backups from this phone open only with it, and it can't be recovered.",
   copyCode: 'Copy code',
   create: 'Save backup file',
   creating: 'Encrypting your notebook',
+  savedConfirmation: {
+    title: 'Is the file saved?',
+    message: 'A backup counts once the file is somewhere other than this phone.',
+    confirmLabel: 'It is saved',
+    dismissLabel: 'Not yet',
+  },
   formatLast: (date: string) => `Last backup: ${date}`,
   formatFileName: (date: string) => `Saywell backup ${date}.saywell`,
 }

@@ -28,7 +28,12 @@ export function revokeProfile(context: SharingContext, studentId: string): Promi
 /** Deletes the old record, then replaces the QR code. A revoked student stays revoked. */
 export function resetProfileCode(context: SharingContext, studentId: string): Promise<void> {
   const { secret, token, key } = createShare(context.runtime)
-  return unpublishProfile(context, studentId, { secret, token, key })
+  return unpublishProfile(context, studentId, {
+    secret,
+    token,
+    key,
+    resetAt: context.runtime.getTime(),
+  })
 }
 
 /** Call before committing `change`. Needs no network or sign-in unless it removes an online share. */

@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
 import { Group } from '../../ui/Group'
 import { Screen } from '../../ui/Screen'
+import { requestConfirmation } from '../../ui/sheets/requestConfirmation'
 import { runWithProgress } from '../../ui/sheets/runWithProgress'
 import { Text } from '../../ui/Text'
 
@@ -38,6 +39,8 @@ export function BackupScreen() {
         createBackupFile(store.getNotebook(), recoveryCode, cipher, now),
       ),
     )
+    // The share sheet does not report whether the teacher cancelled.
+    if (!(await requestConfirmation(text.savedConfirmation))) return
     store.update((notebook) => updateSettings(notebook, { lastBackupAt: now }))
   })
 

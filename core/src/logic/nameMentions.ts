@@ -78,8 +78,8 @@ function isUsedAsName(
 
   const isLowerCase = /\p{Ll}/u.test(text.charAt(start))
   const isHomograph = name.split(NAME_SEPARATOR).every((word) => NAME_HOMOGRAPHS.has(word))
-  // Speech recognition may lower-case a name, but no list of homographs covers every surname.
-  if (!isHomograph) return !(isLowerCase && isSurname && !isSubject)
+  // Speech recognition may lower-case a given name. A lower-case surname is usually a word.
+  if (!isHomograph) return !(isLowerCase && isSurname)
   if (isLowerCase) return false
   if (!isSentenceStart(text, start)) return isSubject || !MONTH_PHRASE.test(text.slice(0, end))
 
@@ -171,6 +171,9 @@ export function replaceName(text: string, source: Student, target: Student): str
     )
 }
 
-export function includesName(text: string, student: Student): boolean {
-  return findNameMentions(text.normalize('NFC'), student, []).length > 0
+/** A name that `student` shares with `subject`, whom the text is about, counts as the subject's. */
+export function includesName(text: string, student: Student, subject = student): boolean {
+  return findNameMentions(text.normalize('NFC'), subject, [student]).some(
+    (mention) => mention.student === student,
+  )
 }

@@ -101,3 +101,33 @@ describe('distributeGroupNote', () => {
     expect(distributeGroupNote(notebook, 'note-1')).toBe(notebook)
   })
 })
+
+describe('the text of a moved note', () => {
+  function moveStrengths(strengths) {
+    const notebook = buildNotebook({
+      students: [
+        buildStudent({ lastName: 'Powers' }),
+        buildStudent({ id: 'leo', firstName: 'Leo', lastName: 'Powers' }),
+      ],
+      notes: [buildNote({ sections: { strengths } })],
+    })
+    const moved = moveNote(
+      notebook,
+      { noteId: 'note-1', studentId: 'leo', replacementNoteId: 'unused' },
+      NOW,
+    )
+    return moved.notes[0].content.sections.strengths
+  }
+
+  it("keeps an ordinary word that is also the first student's surname", () => {
+    expect(moveStrengths('You understand powers of ten.')).toBe('You understand powers of ten.')
+  })
+
+  it('replaces the full name when both students share a surname', () => {
+    expect(moveStrengths('Maya Powers reads well.')).toBe('Leo reads well.')
+  })
+
+  it('keeps both names if it already names the new student', () => {
+    expect(moveStrengths('Leo explained it well to Maya.')).toBe('Leo explained it well to Maya.')
+  })
+})

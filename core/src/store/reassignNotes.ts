@@ -1,6 +1,6 @@
 import type { Note, NoteContent } from '../domain/note'
 import type { Notebook } from '../domain/notebook'
-import { mapSections } from '../domain/sections'
+import { FEEDBACK_SECTION_KEYS, mapSections } from '../domain/sections'
 import type { Student } from '../domain/student'
 import { includesName, replaceName } from '../logic/nameMentions'
 import { appendSentence } from '../logic/notes/sentences'
@@ -14,7 +14,6 @@ function readdressContent(content: NoteContent, source: Student, target: Student
   const readdressText = (text: string) => replaceName(text, source, target)
   return {
     ...content,
-    assignmentId: source.classId === target.classId ? content.assignmentId : undefined,
     transcript: readdressText(content.transcript),
     structuredTranscript:
       content.structuredTranscript && readdressText(content.structuredTranscript),
@@ -22,10 +21,24 @@ function readdressContent(content: NoteContent, source: Student, target: Student
   }
 }
 
+/** Feedback that already names `target` means `source` as a classmate, so only the closing changes. */
+function moveContent(content: NoteContent, source: Student, target: Student): NoteContent {
+  const { sections } = content
+  const assignmentId = source.classId === target.classId ? content.assignmentId : undefined
+  if (!FEEDBACK_SECTION_KEYS.some((key) => includesName(sections[key], target, source))) {
+    return { ...readdressContent(content, source, target), assignmentId }
+  }
+  return {
+    ...content,
+    assignmentId,
+    sections: { ...sections, closing: replaceName(sections.closing, source, target) },
+  }
+}
+
 interface NoteMove {
   noteId: string
   studentId: string
-  /** Given to the batch step that reserved `noteId`, if any, so that the step starts afresh. */
+  /** Given to the batch step that reserved `noteId`, if any, so that the step is reset. */
   replacementNoteId: string
 }
 
@@ -42,9 +55,10 @@ export function moveNote(
     return {
       ...note,
       studentId,
-      content: readdressContent(note.content, source, target),
-      unsavedContent: note.unsavedContent && readdressContent(note.unsavedContent, source, target),
+      content: moveContent(note.content, source, target),
+      unsavedContent: note.unsavedContent && moveContent(note.unsavedContent, source, target),
       share: undefined,
+      nextStepMetAt: undefined,
       updatedAt: now,
     }
   })

@@ -72,8 +72,9 @@ export function useNoteMenuAction(
 
   function openNoteMenu() {
     void app.recorder.stopRecording()
+    const isGroupNote = selectNote(store.getNotebook()).recipientIds !== undefined
     openActionMenu(text.moreActions, [
-      { icon: ArrowRightLeft, title: text.move, action: moveToStudent },
+      !isGroupNote && { icon: ArrowRightLeft, title: text.move, action: moveToStudent },
       { icon: Trash, title: text.delete, isDestructive: true, action: confirmAndDelete },
     ])
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { LANGUAGES } from './language'
-import { idSchema, timestampSchema } from './primitives'
+import { calendarDateSchema, idSchema, timestampSchema } from './primitives'
 import { shareSchema } from './share'
 
 export const studentSchema = z.object({
@@ -14,8 +14,10 @@ export const studentSchema = z.object({
   externalId: z.string().optional(),
   /** The family's language. Overrides `Settings.exportLanguage`. */
   language: z.enum(LANGUAGES).optional(),
-  /** The teacher's edit of the report draft, kept until they redraft. Never published. */
-  reportEdit: z.object({ text: z.string(), editedAt: timestampSchema }).optional(),
+  /** The teacher's edit of the report draft for the period that ends on `toDate`. Never published. */
+  reportEdit: z
+    .object({ text: z.string(), toDate: calendarDateSchema, editedAt: timestampSchema })
+    .optional(),
   share: shareSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

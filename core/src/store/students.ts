@@ -56,16 +56,13 @@ export function moveStudent(
   return removeBatchSteps(moved, new Set([studentId]))
 }
 
-/** Pass `undefined` as `text` to return to the generated report draft. */
+/** Pass `undefined` to return to the generated report draft. */
 export function setReportEdit(
   notebook: Notebook,
   studentId: string,
-  text: string | undefined,
-  now: number,
+  reportEdit: Student['reportEdit'],
 ): Notebook {
-  return patchStudent(notebook, studentId, {
-    reportEdit: text === undefined ? undefined : { text, editedAt: now },
-  })
+  return patchStudent(notebook, studentId, { reportEdit })
 }
 
 export function deleteStudents(notebook: Notebook, studentIds: readonly string[]): Notebook {

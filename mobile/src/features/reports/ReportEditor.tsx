@@ -2,7 +2,8 @@ import { wording } from '@saywell/core/data/wording'
 import { buildReportSheets, formatReportText } from '@saywell/core/logic/documents/reportSheets'
 import type { ReportComment, ReportOptions } from '@saywell/core/logic/report/draftReport'
 import { getStudentLabel } from '@saywell/core/logic/studentLabels'
-import { findById } from '@saywell/core/logic/records'
+import { getById } from '@saywell/core/logic/records'
+import { findReportEdit } from '@saywell/core/logic/report/findReportEdit'
 import { setReportEdit } from '@saywell/core/store/students'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { copyText } from '../../app/copyText'
@@ -28,10 +29,18 @@ export function ReportEditor({ header, options, drafts, onChangeOptions }: Repor
   const app = useApp()
   const notebook = useNotebook()
   const comments = drafts.map(({ studentId, text }) => {
-    const edit = findById(notebook.students, studentId)?.reportEdit
-    return { studentId, text, ...edit }
+    const edit = findReportEdit(getById(notebook.students, studentId), options.toDate)
+    return { studentId, text: edit?.text ?? text, editedAt: edit?.editedAt }
   })
   const isEmpty = comments.every(({ text }) => text.trim() === '')
+
+  function editComment(studentId: string, text: string | undefined) {
+    const edit =
+      text === undefined
+        ? undefined
+        : { text, toDate: options.toDate, editedAt: app.runtime.getTime() }
+    app.store.update((current) => setReportEdit(current, studentId, edit))
+  }
 
   const copyAction = useAction(() => copyText(formatReportText(notebook, comments)))
   const exportAction = useAction(() =>
@@ -74,11 +83,7 @@ export function ReportEditor({ header, options, drafts, onChangeOptions }: Repor
             {...comment}
             studentLabel={getStudentLabel(notebook, studentId)}
             characterLimit={options.characterLimit}
-            onChange={(text) =>
-              app.store.update((current) =>
-                setReportEdit(current, studentId, text, app.runtime.getTime()),
-              )
-            }
+            onChange={(text) => editComment(studentId, text)}
           />
         )}
       />

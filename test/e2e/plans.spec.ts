@@ -35,7 +35,7 @@ test.describe('adding an 11th student on the free plan', () => {
     expect((await app.readStoredNotebook()).students).toHaveLength(10)
   })
 
-  test('a purchase carries on with what was typed', async ({ app }) => {
+  test('a purchase resumes the save with the typed input', async ({ app }) => {
     await app.press('Buy')
     await expect(app.getButton('Ann Adams')).toBeVisible()
   })
@@ -124,6 +124,12 @@ test.describe('after a downgrade', () => {
     await app.press('Maya Okafor')
     await expect(app.getText(/This class is read-only, because/)).toBeVisible()
     await expect(app.getField('Transcript')).not.toBeEditable()
+  })
+
+  test('archiving warns if the class could not be brought back', async ({ app }) => {
+    await app.openClass()
+    await app.press('Edit class', 'Archive class')
+    await expect(app.getSheet('Archive class')).toContainText('would need Pro')
   })
 
   test('a read-only note can still be exported', async ({ app }) => {

@@ -1,6 +1,6 @@
 import type { Notebook } from '../domain/notebook'
 import type { SchoolClass } from '../domain/schoolClass'
-import { assertPlanAllows } from '../logic/plan'
+import { assertPlanAllows, findPlanLimit } from '../logic/plan'
 import { listStudents } from '../logic/queries'
 import { removeById, updateById } from '../logic/records'
 import type { Runtime } from '../ports/runtime'
@@ -34,6 +34,15 @@ export function editClass(
 
 export function archiveClass(notebook: Notebook, classId: string): Notebook {
   return patchClass(notebook, classId, { isArchived: true })
+}
+
+export function canUndoArchiving(notebook: Notebook, classId: string, now: number): boolean {
+  const studentCount = listStudents(notebook, classId).length
+  return !findPlanLimit(
+    archiveClass(notebook, classId),
+    { type: 'activateClass', studentCount },
+    now,
+  )
 }
 
 export function unarchiveClass(notebook: Notebook, classId: string, now: number): Notebook {

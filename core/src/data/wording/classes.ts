@@ -14,6 +14,7 @@ export const classes = {
   archived: 'Archived',
   archive: 'Archive class',
   archiveHint: 'Hides it and keeps every note',
+  archiveWarning: 'Its notes stay readable, but bringing this class back would need Pro.',
   unarchive: 'Bring back',
   archivedNotice: 'This class is archived.',
   allArchivedTitle: 'No active classes',

@@ -77,20 +77,22 @@ export function ClassDetailScreen({ route, navigation }: RouteProps<'ClassDetail
         },
       ]}
       footer={
-        <Row>
-          <Button
-            {...addAction}
-            variant={students.length > 0 ? 'secondary' : 'primary'}
-            isFlexible
-          />
-          {students.length > 0 && (
+        !schoolClass.isArchived && (
+          <Row>
             <Button
-              label={wording.batch.start}
-              onPress={() => navigation.navigate('BatchSetup', { classId })}
+              {...addAction}
+              variant={students.length > 0 ? 'secondary' : 'primary'}
               isFlexible
             />
-          )}
-        </Row>
+            {students.length > 0 && (
+              <Button
+                label={wording.batch.start}
+                onPress={() => navigation.navigate('BatchSetup', { classId })}
+                isFlexible
+              />
+            )}
+          </Row>
+        )
       }
     >
       {view === 'students' && (

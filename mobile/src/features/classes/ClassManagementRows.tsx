@@ -1,7 +1,12 @@
 import { wording } from '@saywell/core/data/wording'
 import type { SchoolClass } from '@saywell/core/domain/schoolClass'
 import { listStudents } from '@saywell/core/logic/queries'
-import { archiveClass, deleteClass, unarchiveClass } from '@saywell/core/store/classes'
+import {
+  archiveClass,
+  canUndoArchiving,
+  deleteClass,
+  unarchiveClass,
+} from '@saywell/core/store/classes'
 import Archive from 'lucide-react-native/icons/archive'
 import Trash from 'lucide-react-native/icons/trash'
 import { performAction, useAction } from '../../app/useAction'
@@ -27,12 +32,20 @@ export function ClassManagementRows({
     store.commit((notebook) => unarchiveClass(notebook, id, runtime.getTime()))
 
   const archiveAction = useAction(async () => {
+    const canUndo = canUndoArchiving(store.getNotebook(), id, runtime.getTime())
+    if (
+      !canUndo &&
+      !(await confirmDestructiveAction(wording.classes.archive, wording.classes.archiveWarning))
+    ) {
+      return
+    }
     await store.commit((notebook) => archiveClass(notebook, id))
     onRemoved()
-    showSnackbar(wording.classes.formatArchived(name), {
+    const undoAction = {
       label: wording.common.undo,
       onPress: () => void performAction(undoArchiving),
-    })
+    }
+    showSnackbar(wording.classes.formatArchived(name), canUndo ? undoAction : undefined)
   })
 
   const deleteAction = useAction(async () => {

@@ -212,7 +212,7 @@ test("the QR roster of a class of 30 pairs each name with that student's link", 
   expect((await decodePdfQrCodes(pdf)).flat()).toEqual(students.map(getProfileLink))
 })
 
-test('the QR roster offers to publish codes that lead nowhere', async ({
+test('the QR roster offers to publish unpublished profiles', async ({
   app,
   exportPdf,
   openOtherDevice,

@@ -126,7 +126,7 @@ test('the viewer shows no draft or private note', async ({ app, openOtherDevice 
   await expect(viewer.getByText(/Unfinished thought|Sits near the front/)).toHaveCount(0)
 })
 
-test('resetting the code removes the old record for good', async ({ app }) => {
+test('resetting the code removes the old record permanently', async ({ app }) => {
   await publishProfile(app)
   await app.press('More sharing options', 'Reset QR code')
   await expect(app.getSheet('Reset QR code')).toContainText('stops working for good')

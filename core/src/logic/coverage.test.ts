@@ -12,7 +12,7 @@ import {
   getClassCoverage,
   hasRecentFeedback,
   isAwaitingFeedback,
-  listStudentsByWait,
+  listStudentsByLastFeedback,
 } from './coverage'
 
 const students = ['ann', 'ben', 'cai'].map((id) => buildStudent({ id, firstName: id }))
@@ -65,6 +65,6 @@ it('awaits feedback on an assignment despite a recent general note', () => {
 
 it('lists the students who have waited longest first', () => {
   const notes = [buildNote({ studentId: 'ann' }), buildNote({ studentId: 'ben', createdAt: 1 })]
-  const waitingStudents = listStudentsByWait(buildNotebook({ students, notes }), 'class-1')
+  const waitingStudents = listStudentsByLastFeedback(buildNotebook({ students, notes }), 'class-1')
   expect(waitingStudents.map(({ id }) => id)).toEqual(['cai', 'ben', 'ann'])
 })

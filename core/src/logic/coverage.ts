@@ -63,7 +63,7 @@ export function isAwaitingFeedback(
 }
 
 /** Students with no feedback first, then by the age of their last final note. */
-export function listStudentsByWait(notebook: Notebook, classId: string): Student[] {
+export function listStudentsByLastFeedback(notebook: Notebook, classId: string): Student[] {
   const getSortKey = (student: Student) => getLastFeedbackTime(notebook, student.id) ?? 0
   return listStudents(notebook, classId).sort((left, right) => getSortKey(left) - getSortKey(right))
 }

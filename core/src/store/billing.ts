@@ -45,7 +45,7 @@ export async function restorePurchases(context: BillingContext): Promise<boolean
   return cacheEntitlement(context, await context.billing.restore())
 }
 
-/** Picks up a renewal or a refund. Offline or on failure, the cached entitlement stands. */
+/** Fetches a renewal or a refund. Offline or on failure, the cached entitlement is retained. */
 export async function refreshEntitlement(context: BillingContext): Promise<void> {
   const cachedEntitlement = context.store.getNotebook().entitlement
   const [, entitlement] = await attemptAsync(async () => {

@@ -12,7 +12,7 @@ interface PhraseSource {
   studentId: string
 }
 
-/** Stores no name: the student's own becomes a gap, and any other student's is anonymized. */
+/** Stores no name: the student's own separates `segments`, and any other student's is anonymized. */
 export function createPhrase(
   notebook: Notebook,
   { sentence, section, studentId }: PhraseSource,

@@ -1,5 +1,5 @@
 import { wording } from '@saywell/core/data/wording'
-import { listStudentsByWait } from '@saywell/core/logic/coverage'
+import { listStudentsByLastFeedback } from '@saywell/core/logic/coverage'
 import { findById } from '@saywell/core/logic/records'
 import type { RouteProps } from '../../app/routes'
 import { useNotebook } from '../../store/useNotebook'
@@ -12,7 +12,7 @@ export function CoverageScreen({ route, navigation }: RouteProps<'Coverage'>) {
   const { classId } = route.params
   const notebook = useNotebook()
   const startNote = useStartNote()
-  const students = listStudentsByWait(notebook, classId)
+  const students = listStudentsByLastFeedback(notebook, classId)
   return (
     <Screen
       title={wording.coverage.longestWait}

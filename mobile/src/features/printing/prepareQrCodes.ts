@@ -9,7 +9,7 @@ import { publishWithProgress } from '../sharing/publishWithProgress'
 const text = wording.printing
 
 /**
- * Checks the plan, and offers to publish the profiles whose codes would lead nowhere.
+ * Checks the plan, and offers to publish the class's unpublished profiles.
  * Returns the viewer address to print, or undefined if the teacher cancels.
  */
 export async function prepareQrCodes(

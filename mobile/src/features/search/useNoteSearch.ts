@@ -5,7 +5,7 @@ import { startTransition, useEffect, useState } from 'react'
 
 const PAGE_SIZE = 50
 /** Notes scanned between frames, so that typing stays responsive in a notebook of any size. */
-const SLICE_SIZE = 2000
+const SLICE_SIZE = 500
 
 /** Scans newest first and stops once a page is full. `matches` is undefined until the first scan. */
 export function useNoteSearch(

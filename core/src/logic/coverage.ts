@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays'
 import type { Assignment } from '../domain/assignment'
 import type { Notebook } from '../domain/notebook'
 import type { Student } from '../domain/student'
-import { findAssignmentNote, listNotes, listStudents } from './queries'
+import { findFinalAssignmentNote, listNotes, listStudents } from './queries'
 
 const COVERAGE_WINDOW_DAYS = 30
 
@@ -23,14 +23,6 @@ export function hasRecentFeedback(notebook: Notebook, studentId: string, now: nu
   return lastFeedbackTime >= startOfDay(subDays(now, COVERAGE_WINDOW_DAYS)).getTime()
 }
 
-function hasAssignmentFeedback(
-  notebook: Notebook,
-  studentId: string,
-  assignmentId: string,
-): boolean {
-  return findAssignmentNote(notebook, studentId, assignmentId)?.status === 'final'
-}
-
 function countCoverage(
   notebook: Notebook,
   classId: string,
@@ -45,8 +37,10 @@ export function getClassCoverage(notebook: Notebook, classId: string, now: numbe
 }
 
 export function getAssignmentCoverage(notebook: Notebook, assignment: Assignment): Coverage {
-  return countCoverage(notebook, assignment.classId, ({ id }) =>
-    hasAssignmentFeedback(notebook, id, assignment.id),
+  return countCoverage(
+    notebook,
+    assignment.classId,
+    ({ id }) => findFinalAssignmentNote(notebook, id, assignment.id) !== undefined,
   )
 }
 
@@ -59,7 +53,7 @@ export function isAwaitingFeedback(
 ): boolean {
   return assignmentId === undefined
     ? !hasRecentFeedback(notebook, studentId, now)
-    : !hasAssignmentFeedback(notebook, studentId, assignmentId)
+    : !findFinalAssignmentNote(notebook, studentId, assignmentId)
 }
 
 /** Students with no feedback first, then by the age of their last final note. */

@@ -73,6 +73,15 @@ export function findAssignmentNote(
   return notes.find((note) => note.status === 'final') ?? notes[0]
 }
 
+export function findFinalAssignmentNote(
+  notebook: Notebook,
+  studentId: string,
+  assignmentId: string,
+): Note | undefined {
+  const note = findAssignmentNote(notebook, studentId, assignmentId)
+  return note?.status === 'final' ? note : undefined
+}
+
 /** Newest first. */
 export function listArchivedClasses(notebook: Notebook): SchoolClass[] {
   return notebook.classes

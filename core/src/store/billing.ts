@@ -1,10 +1,10 @@
 import { attemptAsync } from 'es-toolkit'
-import { OfflineError } from '../domain/errors'
 import { isPro } from '../logic/plan'
 import type { BillingService, Offer, StoreEntitlement } from '../ports/billingService'
 import type { Network } from '../ports/network'
 import type { NotebookStore } from '../ports/notebookStore'
 import type { Runtime } from '../ports/runtime'
+import { assertOnline } from './assertOnline'
 
 interface BillingContext {
   store: NotebookStore
@@ -21,10 +21,6 @@ function cacheEntitlement(
   const now = runtime.getTime()
   store.update((notebook) => ({ ...notebook, entitlement: { ...entitlement, lastChecked: now } }))
   return isPro(store.getNotebook(), now)
-}
-
-async function assertOnline({ network }: BillingContext): Promise<void> {
-  if (!(await network.isOnline())) throw new OfflineError()
 }
 
 export async function listOffers(context: BillingContext): Promise<Offer[]> {

@@ -10,7 +10,7 @@ import type { Transcriber } from '../ports/transcriber'
 import { discardAudioFile } from './audioCleanup'
 import type { PersistentNotebookStore } from './createNotebookStore'
 import type { Structurer } from './createStructurer'
-import { type ContentEdit, editNoteContent } from './notes'
+import { updateNoteContent } from './updateNoteContent'
 
 /** Stops a recognizer that never answers from blocking every later take. */
 export const TRANSCRIPTION_TIMEOUT_MS = 5 * 60_000
@@ -48,14 +48,13 @@ export interface Dictation {
 }
 
 export function createDictation(
-  { store, runtime, audioStore, structurer, transcriber }: DictationContext,
+  context: DictationContext,
   state: StateContainer<DictationState>,
 ): Dictation {
+  const { store, audioStore, structurer, transcriber } = context
   // One at a time, so that the takes of a note reach its transcript in order.
   const enqueueRecognition = createTaskQueue()
   const getJobs = () => state.getState().jobs
-  const editContent = (noteId: string, edit: ContentEdit) =>
-    store.update((notebook) => editNoteContent(notebook, noteId, edit, runtime.getTime()))
 
   function findRecording(noteId: string, fileName: string): Recording | undefined {
     const note = findById(store.getNotebook().notes, noteId)
@@ -83,7 +82,7 @@ export function createDictation(
     if (findRecording(noteId, fileName)?.transcription === 'done') return
     if (getJobs().some((job) => job.fileName === fileName)) return
     state.setState({ jobs: [...getJobs(), { noteId, fileName, progress: 0 }] })
-    editContent(noteId, (content) => setTranscription(content, fileName, 'pending'))
+    updateNoteContent(context, noteId, (content) => setTranscription(content, fileName, 'pending'))
 
     const [, result] = await attemptAsync(() =>
       enqueueRecognition(() =>
@@ -91,7 +90,7 @@ export function createDictation(
       ),
     )
     if (findRecording(noteId, fileName)) {
-      editContent(noteId, (content) => {
+      updateNoteContent(context, noteId, (content) => {
         const updated = setTranscription(content, fileName, result?.outcome ?? 'failed')
         return result?.outcome === 'done' ? appendTranscript(updated, result.text) : updated
       })
@@ -106,7 +105,7 @@ export function createDictation(
       return discardAudioFile({ store, audioStore }, fileName)
     }
     const recording: Recording = { fileName, durationMs, transcription: 'pending' }
-    editContent(noteId, (content) => ({
+    updateNoteContent(context, noteId, (content) => ({
       ...content,
       recordings: [...content.recordings, recording],
     }))

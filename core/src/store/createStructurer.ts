@@ -10,7 +10,8 @@ import { findById } from '../logic/records'
 import type { NotebookStore } from '../ports/notebookStore'
 import type { Refiner } from '../ports/refiner'
 import type { Runtime } from '../ports/runtime'
-import { type ContentEdit, editNoteContent, getClosingOptions } from './notes'
+import { getClosingOptions } from './notes'
+import { updateNoteContent } from './updateNoteContent'
 
 interface StructurerContext {
   store: NotebookStore
@@ -35,11 +36,10 @@ function hasSameInput(left: NoteContent, right: NoteContent): boolean {
   )
 }
 
-export function createStructurer({ store, runtime, refiner }: StructurerContext): Structurer {
+export function createStructurer(context: StructurerContext): Structurer {
+  const { store, refiner } = context
   const latestRequests = new Map<string, object>()
   const findNote = (noteId: string) => findById(store.getNotebook().notes, noteId)
-  const editContent = (noteId: string, edit: ContentEdit) =>
-    store.update((notebook) => editNoteContent(notebook, noteId, edit, runtime.getTime()))
 
   async function structureNote(noteId: string) {
     const note = findNote(noteId)
@@ -61,7 +61,7 @@ export function createStructurer({ store, runtime, refiner }: StructurerContext)
     const currentNote = findNote(noteId)
     if (!currentNote) return
     const currentOptions = getClosingOptions(store.getNotebook(), currentNote)
-    editContent(noteId, (content) => {
+    updateNoteContent(context, noteId, (content) => {
       if (!hasSameInput(content, input)) return mergeTranscriptChanges(content, currentOptions)
       return refined
         ? replaceSections(content, refined, 'device')
@@ -76,7 +76,7 @@ export function createStructurer({ store, runtime, refiner }: StructurerContext)
     if (structuredTranscript === undefined) return
     if (!hasManualEdits) return structureNote(noteId)
     const closingOptions = getClosingOptions(store.getNotebook(), note)
-    editContent(noteId, (content) => mergeTranscriptChanges(content, closingOptions))
+    updateNoteContent(context, noteId, (content) => mergeTranscriptChanges(content, closingOptions))
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { Note } from '../../domain/note'
 import type { Notebook } from '../../domain/notebook'
 import type { Student } from '../../domain/student'
-import { listFinalNotes, listStudents } from '../queries'
+import { findFinalAssignmentNote, listStudents } from '../queries'
 import { getById } from '../records'
 
 export interface AssignmentEntry {
@@ -15,8 +15,6 @@ export function listAssignmentEntries(notebook: Notebook, assignmentId: string):
   const { classId } = getById(notebook.assignments, assignmentId)
   return listStudents(notebook, classId).map((student) => ({
     student,
-    note: listFinalNotes(notebook, student.id).find(
-      ({ content }) => content.assignmentId === assignmentId,
-    ),
+    note: findFinalAssignmentNote(notebook, student.id, assignmentId),
   }))
 }

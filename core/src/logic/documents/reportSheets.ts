@@ -1,9 +1,9 @@
-import { parseISO } from 'date-fns/parseISO'
 import { DOCUMENT_WORDING } from '../../data/documentWording'
 import type { Notebook } from '../../domain/notebook'
 import type { PaperSize } from '../../domain/settings'
 import type { Student } from '../../domain/student'
 import type { PrintableDocument } from '../../ports/files'
+import { parseCalendarDate } from '../dates'
 import { formatFullName } from '../names'
 import { getExportLanguage } from '../queries'
 import { getById } from '../records'
@@ -29,7 +29,7 @@ export function buildReportSheets(
   const firstStudent = entries[0]?.student
   if (!firstStudent) throw new RangeError('comments holds no text')
 
-  const period = { start: parseISO(fromDate), end: parseISO(toDate) }
+  const period = { start: parseCalendarDate(fromDate), end: parseCalendarDate(toDate) }
   const sheets = entries.map(({ student, text }): Sheet => {
     const language = getExportLanguage(notebook, student)
     return {

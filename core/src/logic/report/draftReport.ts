@@ -1,8 +1,8 @@
 import { endOfDay } from 'date-fns/endOfDay'
-import { parseISO } from 'date-fns/parseISO'
 import { chunk, compact } from 'es-toolkit'
 import { REPORT_WORDING, type ReportWording } from '../../data/reportWording'
 import type { Notebook } from '../../domain/notebook'
+import { parseCalendarDate } from '../dates'
 import { getExportLanguage, listFinalNotes } from '../queries'
 import { getById } from '../records'
 import { listReportItems, type ReportItem } from './reportItems'
@@ -39,8 +39,8 @@ export function draftReport(
 ): string {
   const student = getById(notebook.students, studentId)
   const wording = REPORT_WORDING[getExportLanguage(notebook, student)]
-  const startTime = parseISO(fromDate).getTime()
-  const endTime = endOfDay(parseISO(toDate)).getTime()
+  const startTime = parseCalendarDate(fromDate).getTime()
+  const endTime = endOfDay(parseCalendarDate(toDate)).getTime()
   const notes = listFinalNotes(notebook, studentId).filter(
     ({ createdAt }) => createdAt >= startTime && createdAt <= endTime,
   )

@@ -1,8 +1,8 @@
-import { OfflineError } from '../../domain/errors'
 import { hasFailureReason, SharingError } from '../../domain/sharingError'
 import { assertPlanAllows } from '../../logic/plan'
 import { awaitResponse } from '../../logic/sharing/cloudTimeout'
 import type { Account } from '../../ports/cloud'
+import { assertOnline } from '../assertOnline'
 import type { SharingContext } from './context'
 
 export interface Session extends SharingContext {
@@ -11,8 +11,8 @@ export interface Session extends SharingContext {
 
 /** Prompts for sign-in unless a stored session is still valid. */
 export async function openSession(context: SharingContext): Promise<Session> {
-  const { cloud, network } = context
-  if (!(await network.isOnline())) throw new OfflineError()
+  const { cloud } = context
+  await assertOnline(context)
 
   const restoredAccount = await awaitResponse(cloud.restoreSession())
   if (restoredAccount) return { ...context, account: restoredAccount }

@@ -10,7 +10,7 @@ import { Screen, type ScreenProps } from './Screen'
 import { Touchable } from './Touchable'
 
 /** A `Screen` with the Settings gear and the floating "New feedback" button. */
-export function TabScreen({ actions = [], ...props }: ScreenProps) {
+export function TabScreen(props: Omit<ScreenProps, 'actions' | 'placement' | 'floatingButton'>) {
   const styles = useStyles()
   const navigation = useStackNavigation()
   const hasActiveClass = listActiveClasses(useNotebook()).length > 0
@@ -23,7 +23,7 @@ export function TabScreen({ actions = [], ...props }: ScreenProps) {
     <Screen
       {...props}
       placement="tab"
-      actions={[...actions, settingsAction]}
+      actions={[settingsAction]}
       floatingButton={
         hasActiveClass && (
           <Touchable
